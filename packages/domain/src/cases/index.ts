@@ -1,0 +1,4 @@
+export * from './events';
+export * from './hazardTypes';
+export * from './milestone';
+export * from './types';
