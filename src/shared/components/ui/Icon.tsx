@@ -1,0 +1,16 @@
+import {Ionicons, type IoniconsIconName} from '@react-native-vector-icons/ionicons/static';
+import {useColors, type ColorName} from '../../../theme';
+
+export type IconName = IoniconsIconName;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the control or the text beside it carries the accessible name. */
+export function Icon({name, size = 20, color = 'text'}: IconProps) {
+  const colors = useColors();
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+}

@@ -1,0 +1,6 @@
+export * from './useContentInsets';
+export * from './useLayoutSize';
+export * from './useNow';
+export * from './useOnForeground';
+export * from './useRequiredContext';
+export * from './useServices';
