@@ -1,4 +1,14 @@
+export {computeCaseState, computeMilestones, findOpenEmergency} from './clocks/caseState';
+export {COMPLETING_EVENT_TYPES} from './clocks/clock';
+export * from './clocks/milestoneState';
+export * from './clocks/types';
+export {isWorkOutstanding, listWorkItems, WORK_STATUS_LABELS} from './clocks/workItems';
+export type {WorkItemProgress, WorkStatus} from './clocks/workItems';
+export * from './createCaseRecord';
+export * from './eventQueries';
 export * from './events';
 export * from './hazardTypes';
 export * from './milestone';
 export * from './types';
+export * from './validation/eventTiming';
+export * from './workflow/permissions';

@@ -1,1 +1,6 @@
-export {};
+export * from './bankHolidays';
+export * from './calendarDates';
+export * from './formatDates';
+export * from './instants';
+export * from './londonTime';
+export * from './workingDays';
