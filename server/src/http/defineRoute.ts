@@ -1,0 +1,82 @@
+import type {Role} from '@dewmark/domain';
+import type {Request, Response} from 'express';
+import type {z} from 'zod';
+import type {Context} from '../dependencies';
+import type {UserPrincipal} from '../modules/auth/principal';
+import type {ErrorCode, ProblemExtensions} from './errors';
+
+type Access = readonly Role[] | 'public';
+
+export interface RequestDefinition {
+  params?: z.ZodObject;
+  query?: z.ZodObject;
+  headers?: z.ZodObject;
+  /** A JSON body. */
+  body?: z.ZodType;
+  /** The accepted types of a binary body, which the handler receives as a Buffer. */
+  contentTypes?: readonly string[];
+  maxBodyBytes?: number;
+  /** Returns extra problem members for a body whose first invalid value is at `path`. */
+  describeInvalidBody?: (body: unknown, path: PropertyKey[]) => ProblemExtensions;
+}
+
+export interface ResponseDefinition {
+  /** A description of each success status. The lowest is sent unless the handler sets another. */
+  statuses: Record<number, string>;
+  /** A JSON body. It types the handler's result and is not checked at run time. */
+  schema?: z.ZodType;
+  /** The possible types of a binary body. */
+  contentTypes?: readonly string[];
+}
+
+export interface BinaryContent {
+  contentType: string;
+  bytes: Buffer;
+}
+
+type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
+
+interface HandlerInput<Roles extends Access, Input extends RequestDefinition> {
+  context: Context;
+  principal: Roles extends 'public' ? null : UserPrincipal;
+  params: Parsed<Input['params']>;
+  query: Parsed<Input['query']>;
+  headers: Parsed<Input['headers']>;
+  body: Input extends {contentTypes: readonly string[]} ? Buffer : Parsed<Input['body']>;
+  request: Request;
+  response: Response;
+}
+
+type HandlerResult<Output extends ResponseDefinition> = Output extends {schema: z.ZodType}
+  ? z.output<Output['schema']>
+  : Output extends {contentTypes: readonly string[]}
+    ? BinaryContent
+    : void;
+
+export interface Route<
+  Roles extends Access = Access,
+  Input extends RequestDefinition = RequestDefinition,
+  Output extends ResponseDefinition = ResponseDefinition,
+  Result = unknown,
+> {
+  operationId: string;
+  summary: string;
+  method: 'get' | 'post' | 'put' | 'patch' | 'delete';
+  /** In OpenAPI form, such as `/cases/{id}`. */
+  path: string;
+  roles: Roles;
+  request?: Input;
+  response: Output;
+  /** The errors particular to this route. Authentication and validation errors are implied. */
+  errors?: readonly ErrorCode[];
+  handle(input: HandlerInput<Roles, Input>): Result | Promise<Result>;
+}
+
+/** Declares a route once for routing, validation and OpenAPI, and infers its handler's types. */
+export function defineRoute<
+  Roles extends Access,
+  Input extends RequestDefinition,
+  Output extends ResponseDefinition,
+>(route: Route<Roles, Input, Output, HandlerResult<Output>>): Route {
+  return route;
+}

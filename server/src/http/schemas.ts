@@ -1,0 +1,73 @@
+import {getKeys, LIMITS, type NumberRange, parseUprn, RANGES, sanitizeText} from '@dewmark/domain';
+import {z} from 'zod';
+
+const EARLIEST_DATE = '1970-01-01';
+const LATEST_DATE = '2200-01-01';
+const DEFAULT_PAGE_SIZE = 100;
+const MAX_PAGE_SIZE = 500;
+
+export function createEnumSchema<Key extends string>(labels: Readonly<Record<Key, unknown>>) {
+  return z.enum(getKeys(labels));
+}
+
+export function createNumberSchema(range: NumberRange) {
+  const schema = (range.isInteger ? z.int() : z.number()).max(range.max);
+  return range.isMinExclusive ? schema.gt(range.min) : schema.min(range.min);
+}
+
+/** PostgreSQL rejects \u0000 and RFC 8785 rejects lone surrogates, so all text is sanitized. */
+export function createTextSchema(maxLength: number) {
+  return z.string().overwrite(sanitizeText).max(maxLength);
+}
+
+/** An array from which repeated values are removed. */
+export function createSetSchema<Item extends z.ZodType>(itemSchema: Item) {
+  return z.array(itemSchema).overwrite(items => [...new Set(items)]);
+}
+
+export function createPageSchema<Item extends z.ZodType>(itemSchema: Item) {
+  return z.object({items: z.array(itemSchema), nextCursor: z.string().nullable()});
+}
+
+/** Lower case, as PostgreSQL returns it, so that ids compare equal in memory. */
+export const idSchema = z.guid('Invalid UUID').toLowerCase().meta({format: 'uuid'});
+export const nameSchema = createTextSchema(LIMITS.nameLength);
+export const requiredNameSchema = nameSchema.trim().min(1);
+export const noteSchema = createTextSchema(LIMITS.noteLength);
+export const addressSchema = createTextSchema(LIMITS.addressLength).trim().min(1);
+/** Identifies an item within one document, such as a room of a survey. */
+export const childIdSchema = nameSchema.min(1);
+export const latSchema = createNumberSchema(RANGES.lat);
+export const lngSchema = createNumberSchema(RANGES.lng);
+export const dateSchema = z.iso.date();
+export const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/, 'Expected 64 lower-case hex digits');
+
+/** Accepts any UTC offset and normalises to UTC with milliseconds. */
+export const instantSchema = z.iso
+  .datetime({offset: true, abort: true})
+  .refine(instant => instant >= EARLIEST_DATE && instant < LATEST_DATE, {
+    message: `Expected an instant between ${EARLIEST_DATE} and ${LATEST_DATE}`,
+  })
+  .overwrite(instant => new Date(instant).toISOString());
+
+export const uprnSchema = z
+  .string()
+  .transform((text, context) => {
+    const result = parseUprn(text);
+    if (!result.isValid) {
+      context.addIssue({code: 'custom', message: result.message});
+      return z.NEVER;
+    }
+    return result.uprn;
+  })
+  .meta({description: '1–12 digits. Spaces and leading zeros are removed.'});
+
+export const idParamsSchema = z.object({id: idSchema});
+export const uprnParamsSchema = z.object({uprn: uprnSchema});
+
+export const pageSizeSchema = z.coerce
+  .number()
+  .int()
+  .min(1)
+  .max(MAX_PAGE_SIZE)
+  .default(DEFAULT_PAGE_SIZE);

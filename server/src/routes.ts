@@ -1,0 +1,25 @@
+import type {Route} from './http/defineRoute';
+import {authRoutes} from './modules/auth/routes';
+import {caseRoutes} from './modules/cases/routes';
+import {eventRoutes} from './modules/events/routes';
+import {healthRoutes} from './modules/health/routes';
+import {organisationRoutes} from './modules/organisations/routes';
+import {photoRoutes} from './modules/photos/routes';
+import {propertyRoutes} from './modules/properties/routes';
+import {sealRoutes} from './modules/seals/routes';
+import {syncRoutes} from './modules/sync/routes';
+import {userRoutes} from './modules/users/routes';
+
+/** Every route of the API, keyed by OpenAPI tag. */
+export const ROUTES: Record<string, Route[]> = {
+  Health: healthRoutes,
+  Authentication: authRoutes,
+  Organisations: organisationRoutes,
+  Users: userRoutes,
+  Cases: caseRoutes,
+  Events: eventRoutes,
+  Properties: propertyRoutes,
+  Photos: photoRoutes,
+  Seals: sealRoutes,
+  Sync: syncRoutes,
+};
