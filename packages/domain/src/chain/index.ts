@@ -1,1 +1,4 @@
+export * from './seal';
 export * from './types';
+export * from './verification';
+export * from './verifyChain';

@@ -1,1 +1,5 @@
+export * from './correctionReason';
+export * from './describeRange';
+export * from './parseDecimal';
+export * from './parseUprn';
 export * from './ranges';

@@ -1,1 +1,4 @@
-export {};
+export * from './extractRecord';
+export {isDeepEqual} from './isDeepEqual';
+export type {MergeConflict} from './mergeObject';
+export * from './mergeRecord';

@@ -67,6 +67,17 @@ export interface PropertyContext {
   weather: Weather | null;
 }
 
+export const CONTEXT_FIELD_LABELS: Record<keyof PropertyContext, string> = {
+  buildType: 'Build type',
+  yearBand: 'Construction year',
+  wallType: 'Wall type',
+  heatingType: 'Heating type',
+  ventilation: 'Ventilation',
+  occupantCount: 'Occupants',
+  hasVulnerableOccupant: 'Vulnerable occupant',
+  weather: 'Weather',
+};
+
 export const PROPERTY_CHECK_LABELS = {
   roof: 'Roof',
   gutters: 'Gutters and downpipes',

@@ -20,3 +20,8 @@ export interface FabricElement {
   /** Derived. Null while there is no layer or any layer is incomplete. */
   uValue: number | null;
 }
+
+/** Returns the layers from outside to inside. After a merge, array order can differ from `order`. */
+export function sortLayers(layers: readonly FabricLayer[]): FabricLayer[] {
+  return [...layers].sort((first, second) => first.order - second.order);
+}

@@ -15,6 +15,13 @@ export interface ReadingInput {
   externalTempC: number | null;
 }
 
+export const READING_INPUT_LABELS: Record<keyof ReadingInput, string> = {
+  airTempC: 'Air temperature',
+  rhPct: 'Relative humidity',
+  surfaceTempC: 'Surface temperature',
+  externalTempC: 'External temperature',
+};
+
 export interface Reading extends ReadingInput, ReadingResult {
   id: string;
   roomId: string;

@@ -1,2 +1,5 @@
+export * from './countUtf8Bytes';
 export * from './formatNumber';
+export * from './formatText';
+export * from './sanitizeText';
 export * from './splitAddress';

@@ -1,0 +1,122 @@
+import type {CaseRecord} from '../cases/types';
+import {getReferencedPhotoIds, removePhotos} from '../survey/editing/photos';
+import {recomputeSurvey} from '../survey/editing/recomputeSurvey';
+import type {SurveyRecord} from '../survey/types';
+import {isDeepEqual} from './isDeepEqual';
+import type {JsonObject} from './isDeepEqual';
+import {mergeObject} from './mergeObject';
+import type {MergeConflict} from './mergeObject';
+import {CASE_MERGE_RULE, SURVEY_MERGE_RULE} from './mergeRules';
+import type {MergeRule} from './mergeRules';
+
+export interface MergeResult<Merged> {
+  record: Merged;
+  conflicts: MergeConflict[];
+}
+
+export function isSurveyRecord(record: CaseRecord | SurveyRecord): record is SurveyRecord {
+  return 'rooms' in record;
+}
+
+function mergeByRule<Merged>(
+  base: Merged | null,
+  local: Merged,
+  server: Merged,
+  rule: MergeRule,
+): MergeResult<Merged> {
+  const conflicts: MergeConflict[] = [];
+  const versions = {
+    base: (base ?? undefined) as JsonObject | undefined,
+    local: local as JsonObject,
+    server: server as JsonObject,
+  };
+  return {record: mergeObject(versions, {rule, path: [], conflicts}) as Merged, conflicts};
+}
+
+/** Returns the ids of the photos that `edited` changed and `other` deleted. */
+function findContestedPhotoIds(
+  base: SurveyRecord,
+  edited: SurveyRecord,
+  other: SurveyRecord,
+): string[] {
+  const otherIds = new Set(other.photos.map(photo => photo.id));
+  const editedPhotos = new Map(edited.photos.map(photo => [photo.id, photo]));
+  return base.photos
+    .filter(photo => !otherIds.has(photo.id) && editedPhotos.has(photo.id))
+    .filter(photo => !isDeepEqual(photo, editedPhotos.get(photo.id)))
+    .map(photo => photo.id);
+}
+
+/**
+ * Without these photos in the base they count as newly attached by the side that edited them, so
+ * the merge restores the references to them, and their owners, along with their metadata.
+ */
+function removeContestedPhotos(
+  base: SurveyRecord,
+  local: SurveyRecord,
+  server: SurveyRecord,
+): SurveyRecord {
+  const photoIds = [
+    ...findContestedPhotoIds(base, local, server),
+    ...findContestedPhotoIds(base, server, local),
+  ];
+  return photoIds.length === 0 ? base : removePhotos(base, photoIds);
+}
+
+function restoreChildren<Child extends {id: string}>(
+  children: Child[],
+  referencedIds: Iterable<string>,
+  candidates: Child[],
+): Child[] {
+  const missingIds = new Set(referencedIds);
+  children.forEach(child => missingIds.delete(child.id));
+  // A child that both sides hold is never missing, so none is restored twice.
+  return missingIds.size === 0
+    ? children
+    : [...children, ...candidates.filter(child => missingIds.has(child.id))];
+}
+
+/** Restores the deleted rooms and photos that the surviving children of `merged` refer to. */
+function restoreReferencedChildren(
+  merged: SurveyRecord,
+  local: SurveyRecord,
+  server: SurveyRecord,
+): SurveyRecord {
+  const roomIds = [...merged.readings, ...merged.moistureReadings, ...merged.roomTemperatures].map(
+    item => item.roomId,
+  );
+  const rooms = restoreChildren(merged.rooms, roomIds, [...server.rooms, ...local.rooms]);
+  const photoIds = getReferencedPhotoIds({...merged, rooms});
+  const photos = restoreChildren(merged.photos, photoIds, [...server.photos, ...local.photos]);
+  return {...merged, rooms, photos};
+}
+
+function mergeSurvey(
+  base: SurveyRecord | null,
+  local: SurveyRecord,
+  server: SurveyRecord,
+): MergeResult<SurveyRecord> {
+  const effectiveBase = base && removeContestedPhotos(base, local, server);
+  const {record, conflicts} = mergeByRule(effectiveBase, local, server, SURVEY_MERGE_RULE);
+  return {record: recomputeSurvey(restoreReferencedChildren(record, local, server)), conflicts};
+}
+
+/**
+ * Three-way merge per field: applies the changes from `baseRecord` to `record` onto `serverRecord`.
+ * Where both sides changed a field, `record` wins and the server's value is returned as a conflict.
+ * An edit or a new child beats a concurrent delete. `baseRecord` is null for a new record.
+ */
+export function mergeRecord<Merged extends CaseRecord | SurveyRecord>(
+  baseRecord: Merged | null,
+  record: Merged,
+  serverRecord: Merged,
+): MergeResult<Merged> {
+  if (isSurveyRecord(record) && isSurveyRecord(serverRecord)) {
+    return mergeSurvey(
+      baseRecord as SurveyRecord | null,
+      record,
+      serverRecord,
+    ) as MergeResult<Merged>;
+  }
+  return mergeByRule(baseRecord, record, serverRecord, CASE_MERGE_RULE);
+}

@@ -1,0 +1,4 @@
+export * from './computeHazardScore';
+export * from './computeReading';
+export * from './computeUValue';
+export * from './verifyGpsFix';

@@ -1,0 +1,4 @@
+export * from './createSurvey';
+export * from './photos';
+export * from './recomputeSurvey';
+export * from './rooms';

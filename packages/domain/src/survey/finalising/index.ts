@@ -1,0 +1,2 @@
+export * from './findMissingItems';
+export * from './missingItem';
