@@ -8,9 +8,19 @@ export interface MapViewport {
   zoom: number;
 }
 
+/** Width and height in dp. */
+export interface MapSize {
+  width: number;
+  height: number;
+}
+
 export interface MapMarker {
   id: string;
   position: Position;
+  /** The box in which `content` is centred, which is also the touch target. */
+  size: MapSize;
+  /** The point of the box that lies on `position`: `bottom` for a pin, `center` for a cluster. */
+  anchor: 'bottom' | 'center';
   accessibilityLabel: string;
   content: ReactElement;
   onPress?(): void;
@@ -26,6 +36,7 @@ export interface TileMapProps {
   initialViewport: MapViewport;
   markers: readonly MapMarker[];
   isInteractive: boolean;
+  /** Called when a gesture or `setViewport` has finished, not on every frame. */
   onViewportChange?(viewport: MapViewport): void;
   style?: StyleProp<ViewStyle>;
 }

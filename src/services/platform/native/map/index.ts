@@ -1,0 +1,1 @@
+export {createNativeTileMap} from './createNativeTileMap';
