@@ -1,3 +1,4 @@
+export * from './describeVerification';
 export * from './seal';
 export * from './types';
 export * from './verification';

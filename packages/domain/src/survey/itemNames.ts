@@ -21,19 +21,26 @@ export function getLocationName(item: {location: string}, noun: string, index: n
   return item.location.trim() || `${noun} ${index + 1}`;
 }
 
-/** Names each item by room and location ("Bedroom 2 · North wall"), numbered within its room. */
+export interface NamedRoomItem<Item> {
+  item: Item;
+  roomName: string;
+  locationName: string;
+  /** Both together, as in "Bedroom 2 · North wall". */
+  name: string;
+}
+
+/** Names each item by its room and location. An item with no location is numbered within its room. */
 export function nameRoomItems<Item extends {roomId: string; location: string}>(
   rooms: readonly Room[],
   items: readonly Item[],
   noun: string,
-): {item: Item; name: string}[] {
+): NamedRoomItem<Item>[] {
   const countsByRoomId = new Map<string, number>();
   return items.map(item => {
     const index = countsByRoomId.get(item.roomId) ?? 0;
     countsByRoomId.set(item.roomId, index + 1);
-    return {
-      item,
-      name: joinLabelParts(findRoomName(rooms, item.roomId), getLocationName(item, noun, index)),
-    };
+    const roomName = findRoomName(rooms, item.roomId);
+    const locationName = getLocationName(item, noun, index);
+    return {item, roomName, locationName, name: joinLabelParts(roomName, locationName)};
   });
 }

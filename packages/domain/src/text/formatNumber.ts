@@ -33,3 +33,8 @@ export function formatByteCount(byteCount: number): string {
   }
   return megabytes >= 1 ? `${formatNumber(megabytes, 1)} MB` : `${formatNumber(kilobytes)} KB`;
 }
+
+/** Five decimals resolve about a metre. The sign is ASCII, so the text can be pasted into a map. */
+export function formatPosition({lat, lng}: {lat: number; lng: number}): string {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}
