@@ -1,1 +1,2 @@
+export * from './clockSettings';
 export * from './types';

@@ -1,7 +1,8 @@
+import {getKeys} from '../../getKeys';
 import {addWorkingDays, convertToLondonDate, getEndOfLondonDay} from '../../time';
 import {filterEvents} from '../eventQueries';
 import type {CaseEventRecord, CaseEventType} from '../events';
-import type {Milestone, MilestoneKind} from '../milestone';
+import {type Milestone, MILESTONE_LABELS, type MilestoneKind} from '../milestone';
 
 /** The facts about one deadline, from which its milestone's state is derived. */
 export interface Clock extends Omit<Milestone, 'caseId' | 'state'> {
@@ -31,6 +32,10 @@ export const COMPLETING_EVENT_TYPES: Record<
 /** `triggerId` is the id of the case or event that gave rise to the milestone. */
 export function buildMilestoneId(kind: MilestoneKind, triggerId: string): string {
   return `${kind}:${triggerId}`;
+}
+
+export function parseMilestoneKind(milestoneId: string): MilestoneKind | null {
+  return getKeys(MILESTONE_LABELS).find(kind => milestoneId.startsWith(`${kind}:`)) ?? null;
 }
 
 export function computeWorkingDayDueAt(

@@ -1,4 +1,4 @@
-import {addHours, compareMinutes, getEarlierInstant} from '../../time';
+import {addHours, compareInstants, compareMinutes, getEarlierInstant} from '../../time';
 import {getInvestigatedHazardTypes} from '../eventQueries';
 import type {CaseEventOfType} from '../events';
 import type {HazardType} from '../hazardTypes';
@@ -43,12 +43,13 @@ function startEmergency(state: ReplayState, trigger: EmergencyTrigger): void {
     existing.startsAt = getEarlierInstant(existing.startsAt, startsAt);
     return;
   }
+  const actionTimes = state.unmatchedActionTimes.filter(
+    time => compareMinutes(time, trigger.occurredAt) >= 0,
+  );
   state.emergencies.push({
     id: buildMilestoneId('emergency', trigger.id),
     startsAt,
-    doneAt:
-      state.unmatchedActionTimes.find(time => compareMinutes(time, trigger.occurredAt) >= 0) ??
-      null,
+    doneAt: actionTimes.sort(compareInstants)[0] ?? null,
     cancelledAt: null,
     hazardTypes:
       trigger.type === 'investigationCompleted'

@@ -10,7 +10,7 @@ import {
   findCompletionTime,
   findWaiverTime,
 } from './clock';
-import {type Investigation, listInvestigations} from './investigations';
+import {type Investigation, listInvestigations, requiresSafetyWork} from './investigations';
 import type {CaseClockInput} from './types';
 import {listInvestigationWork} from './workItems';
 
@@ -83,15 +83,6 @@ function computeSummaryClock(investigation: Investigation, input: CaseClockInput
   return {...clock, cancelledAt};
 }
 
-export function requiresSafetyWork({
-  event,
-  isOutcomeRepeated,
-  newWorkItems,
-}: Investigation): boolean {
-  const hasNewSafetyWork = !isOutcomeRepeated || newWorkItems.some(({kind}) => kind === 'safety');
-  return event.outcome === 'significantHazard' && hasNewSafetyWork;
-}
-
 function computeSafetyWorkClocks(
   investigation: Investigation,
   input: CaseClockInput,
@@ -110,7 +101,7 @@ function computeSafetyWorkClocks(
   return [createClock(investigation, input, {kind: 'safetyWork', startsAt, dueAt})];
 }
 
-export function getLatestPreventativeStartDate({hazardFoundAt}: Investigation): string {
+function getLatestPreventativeStartDate({hazardFoundAt}: Investigation): string {
   return addCalendarDays(convertToLondonDate(hazardFoundAt), PREVENTATIVE_START_CALENDAR_DAYS);
 }
 

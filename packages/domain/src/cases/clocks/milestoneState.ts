@@ -18,6 +18,11 @@ export function isMilestoneOpen({doneAt, state}: Pick<Milestone, 'doneAt' | 'sta
   return doneAt === null && state !== 'notRequired';
 }
 
+/** Returns whether the milestone is a deadline for making the home safe. */
+export function isSafetyMilestone({kind}: Pick<Milestone, 'kind'>): boolean {
+  return kind === 'emergency' || kind === 'safetyWork';
+}
+
 /** Returns 0 on the due date and after it. */
 export function getRemainingWorkingDays(
   dueAt: string,

@@ -81,7 +81,7 @@ function findPrerequisite(type: CaseEventType, input: CaseClockInput): Prerequis
 }
 
 function describeEarliestTime(name: string, time: string): string {
-  return `This is before ${name} (${formatDateTime(time)}). Enter that time or a later one.`;
+  return `This is before ${name} (${formatDateTime(time)}). Enter that time or a later one`;
 }
 
 /**
@@ -94,7 +94,7 @@ export function findEventTimingProblem(
 ): TimingProblem | null {
   const {reportedAt} = input.caseRecord;
   if (isInFuture(occurredAt, input.now)) {
-    return {code: 'inFuture', message: 'This is in the future. Enter the time that it happened.'};
+    return {code: 'inFuture', message: 'This is in the future. Enter the time that it happened'};
   }
   if (compareMinutes(occurredAt, reportedAt) < 0) {
     return {code: 'beforeReport', message: describeEarliestTime('the report', reportedAt)};
@@ -104,7 +104,7 @@ export function findEventTimingProblem(
     return null;
   }
   if (prerequisite.time === null) {
-    return {code: 'outOfOrder', message: `Record ${prerequisite.name} first.`};
+    return {code: 'outOfOrder', message: `Record ${prerequisite.name} first`};
   }
   return compareMinutes(occurredAt, prerequisite.time) < 0
     ? {code: 'outOfOrder', message: describeEarliestTime(prerequisite.name, prerequisite.time)}
