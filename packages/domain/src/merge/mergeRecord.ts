@@ -120,3 +120,11 @@ export function mergeRecord<Merged extends CaseRecord | SurveyRecord>(
   }
   return mergeByRule(baseRecord, record, serverRecord, CASE_MERGE_RULE);
 }
+
+/** Reverses the edit that turned `before` into `after`, keeping the later edits in `current`. */
+export function undoSurveyEdit(
+  current: SurveyRecord,
+  {before, after}: {before: SurveyRecord; after: SurveyRecord},
+): SurveyRecord {
+  return mergeSurvey(after, current, before).record;
+}

@@ -10,6 +10,7 @@ export * from './hazardScore';
 export * from './itemNames';
 export * from './measurements';
 export * from './photo';
+export * from './presets';
 export * from './reading';
 export * from './room';
 export * from './types';

@@ -1,3 +1,4 @@
+export * from './computeCavityResistance';
 export * from './computeHazardScore';
 export * from './computeReading';
 export * from './computeUValue';

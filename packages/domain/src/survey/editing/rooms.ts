@@ -1,4 +1,5 @@
 import {roundToDecimals} from '../calculations/rounding';
+import type {RoomLayout} from '../presets/rooms';
 import type {Observation, Room} from '../room';
 import type {SurveyRecord} from '../types';
 import {filterItems} from './immutable';
@@ -49,6 +50,17 @@ export function getUniqueRoomName(rooms: readonly Room[], name: string): string 
     suffix += 1;
   }
   return `${name} ${suffix}`;
+}
+
+/** Creates the rooms of `layout` whose names are not already in `rooms`. */
+export function createLayoutRooms(
+  rooms: readonly Room[],
+  layout: RoomLayout,
+  createId: () => string,
+): Room[] {
+  return layout.roomNames
+    .filter(name => !rooms.some(room => room.name === name))
+    .map(name => createRoom({id: createId(), name}));
 }
 
 /** Removes a room with its observations, readings, temperature and their photos. */

@@ -1,0 +1,4 @@
+export * from './constructions';
+export * from './materials';
+export * from './rooms';
+export type {WorkSuggestion} from './works';
