@@ -1,2 +1,3 @@
 export * from './findMissingItems';
 export * from './missingItem';
+export {listSurveyItems} from './surveyItems';
