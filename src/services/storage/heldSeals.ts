@@ -1,0 +1,75 @@
+import type {ChainEntry} from '@dewmark/domain';
+import {queryJson, type Sql} from './database';
+
+/**
+ * Stores each entry unless one is already held at its position: the first one received is the
+ * reference for later verification. An entry that came without content gains it when it is sent.
+ */
+export async function holdSeals(
+  sql: Sql,
+  uprn: string,
+  entries: readonly ChainEntry[],
+): Promise<void> {
+  for (const entry of entries) {
+    await sql.query(
+      `INSERT INTO held_seals
+         (uprn, chain_index, case_id, survey_id, seal_hash, has_content, entry_json)
+       VALUES (?, ?, ?, ?, ?, ?, ?)
+       ON CONFLICT DO UPDATE
+       SET has_content = 1, entry_json = json_set(entry_json, '$.canonicalJson', excluded.entry_json ->> 'canonicalJson')
+       WHERE NOT has_content AND excluded.has_content AND seal_hash = excluded.seal_hash`,
+      [
+        uprn,
+        entry.chainIndex,
+        entry.caseId,
+        entry.surveyId,
+        entry.sealHash,
+        Number(entry.canonicalJson !== null),
+        JSON.stringify(entry),
+      ],
+    );
+    await sql.query('DELETE FROM held_seals WHERE uprn = ? AND is_lost AND survey_id = ?', [
+      uprn,
+      entry.surveyId,
+    ]);
+  }
+}
+
+/**
+ * Frees the positions of the held seals that a restored server's `chain` lacks. A lost seal is
+ * still held, and fails verification, until its survey has been sealed again.
+ */
+export async function markLostSeals(
+  sql: Sql,
+  uprn: string,
+  chain: readonly ChainEntry[],
+): Promise<void> {
+  await sql.query(
+    `UPDATE held_seals SET is_lost = 1
+     WHERE uprn = ? AND seal_hash NOT IN (SELECT value FROM json_each(?))`,
+    [uprn, JSON.stringify(chain.map(entry => entry.sealHash))],
+  );
+}
+
+export function listPropertySeals(sql: Sql, uprn: string): Promise<ChainEntry[]> {
+  return queryJson(
+    sql,
+    'SELECT entry_json AS json FROM held_seals WHERE uprn = ? ORDER BY chain_index, is_lost',
+    [uprn],
+  );
+}
+
+export interface CaseSeal {
+  entry: ChainEntry & {canonicalJson: string};
+  isLost: boolean;
+}
+
+/** Returns the seals of a case's own surveys, in chain order. */
+export async function listCaseSeals(sql: Sql, caseId: string): Promise<CaseSeal[]> {
+  const rows = await sql.query<{isLost: number; json: string}>(
+    `SELECT is_lost AS isLost, entry_json AS json FROM held_seals
+     WHERE case_id = ? AND has_content ORDER BY chain_index`,
+    [caseId],
+  );
+  return rows.map(row => ({entry: JSON.parse(row.json), isLost: row.isLost === 1}));
+}
