@@ -1,0 +1,83 @@
+import pLimit from 'p-limit';
+import {ApiError} from '../api/apiError';
+import {cleanUpStorage} from './cleanUp';
+import {isRunFailure} from './delivery';
+import {pullCasePage, pullPropertyPage} from './pull';
+import {pushBatches} from './pushCase';
+import {selectRecordBatch, selectSealBatch} from './selectEntries';
+import type {SyncContext} from './syncContext';
+import {coalesceCalls, repeatWhileTrue} from './tasks';
+import {uploadCasePhotos} from './uploadPhotos';
+
+export interface SyncRunner {
+  /** Pulls, then sends records, then photos and seals. Rejects if the run could not finish. */
+  exchangeChanges(): Promise<void>;
+  /** Updates the property register and frees storage. */
+  runMaintenance(): Promise<void>;
+}
+
+/**
+ * Runs may overlap, stage by stage: an emergency that is raised during a long photo upload is
+ * pushed by a second run, whose own photo stage then waits for the first.
+ */
+export function createSyncRunner(
+  context: SyncContext,
+  onPagePulled: () => Promise<void>,
+): SyncRunner {
+  // Pulls and pushes both replace case copies, so only one of them is in flight at a time.
+  const withCopyLock = pLimit(1);
+  const listQueuedCaseIds = () => context.store.getQueue().cases.map(({caseId}) => caseId);
+
+  async function pullPage(): Promise<boolean> {
+    const hasMore = await withCopyLock(pullCasePage, context);
+    await onPagePulled();
+    return hasMore;
+  }
+
+  /** Resolves to whether another pull is needed. */
+  const sendRecords = coalesceCalls(async () => {
+    // The first page reveals a restored server before anything is pushed to it. A page that only
+    // failed to load is requested again after the push.
+    const hasMorePages = await pullPage().catch(error => {
+      if (error instanceof ApiError && isRunFailure(error)) {
+        throw error;
+      }
+      return true;
+    });
+    for (const caseId of listQueuedCaseIds()) {
+      await withCopyLock(pushBatches, context, caseId, selectRecordBatch);
+    }
+    return hasMorePages;
+  });
+
+  const sendPhotosAndSeals = coalesceCalls(async () => {
+    for (const caseId of listQueuedCaseIds()) {
+      // A seal's result can queue more work: photos to send again, or a new correction.
+      await repeatWhileTrue(async () => {
+        await uploadCasePhotos(context, caseId);
+        const hasSentSeal = await withCopyLock(pushBatches, context, caseId, selectSealBatch);
+        const hasSentRecords = await withCopyLock(pushBatches, context, caseId, selectRecordBatch);
+        return hasSentSeal || hasSentRecords;
+      });
+    }
+  });
+
+  const pullRemainingPages = coalesceCalls(() => repeatWhileTrue(pullPage));
+
+  async function exchangeChanges(): Promise<void> {
+    const hadQueuedWork = listQueuedCaseIds().length > 0;
+    const hasMorePages = await sendRecords();
+    await sendPhotosAndSeals();
+    // The last pull also tells the server how much is still queued here.
+    if (hasMorePages || hadQueuedWork) {
+      await pullRemainingPages();
+    }
+  }
+
+  const runMaintenance = coalesceCalls(async () => {
+    await cleanUpStorage(context);
+    await repeatWhileTrue(() => pullPropertyPage(context));
+  });
+
+  return {exchangeChanges, runMaintenance};
+}
