@@ -13,6 +13,7 @@ export * from './hazardTypes';
 export type {Letter, LetterInput, LetterOrganisation, LetterSection} from './letters/letter';
 export * from './letters/notices';
 export * from './letters/renderLetterText';
+export * from './letters/summaryWarnings';
 export * from './letters/writtenSummary';
 export * from './milestone';
 export * from './types';

@@ -6,7 +6,7 @@ import {computeFollowUpClocks} from './followUpClocks';
 import {computeInvestigationClocks} from './investigationClocks';
 import type {CaseClockInput} from './types';
 
-/** Returns every clock in the order in which the duties arose, whether or not the case is closed. */
+/** Returns every clock in the order in which the duties arose, ignoring any closure. */
 export function computeClocks(input: CaseClockInput): Clock[] {
   const activeEvents = getActiveEvents(input.events);
   return [

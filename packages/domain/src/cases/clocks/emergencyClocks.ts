@@ -28,7 +28,7 @@ function getStartTime({caseRecord, emergencies}: ReplayState, trigger: Emergency
   return runsFromReport ? caseRecord.reportedAt : trigger.occurredAt;
 }
 
-/** A finding also belongs to an emergency that was made safe at or after the time of the finding. */
+/** A finding also belongs to an emergency made safe at or after the time of the finding. */
 function isSameEmergency(emergency: Emergency, trigger: EmergencyTrigger): boolean {
   if (trigger.type === 'investigationCompleted' && emergency.doneAt !== null) {
     return compareMinutes(emergency.doneAt, trigger.occurredAt) >= 0;

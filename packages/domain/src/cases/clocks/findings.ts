@@ -9,7 +9,7 @@ export type InvestigationEvent = CaseEventOfType<'investigationCompleted'>;
 /** An `investigationCompleted` event that starts clocks. */
 export interface Finding {
   event: InvestigationEvent;
-  /** Regs 6, 7 and 8. An `additional` one was not awaited, but follows an emergency or finds more. */
+  /** Regs 6, 7 and 8. `additional` is unrequested, but follows an emergency or finds more. */
   kind: InvestigationRequest['kind'] | 'further' | 'additional';
   /** Identifies the milestones that follow from this investigation. */
   triggerId: string;

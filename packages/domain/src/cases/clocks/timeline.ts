@@ -14,7 +14,7 @@ export function getEventsByArrival({caseRecord, events}: CaseHistory): CaseEvent
   }));
 }
 
-/** Returns the active events by `occurredAt`. Events in the same minute keep their arrival order. */
+/** Returns the active events by `occurredAt`. Events in the same minute keep arrival order. */
 export function getEventsByOccurrence(history: CaseHistory): CaseEventRecord[] {
   return getEventsByArrival(history).sort((first, second) =>
     compareMinutes(first.occurredAt, second.occurredAt),

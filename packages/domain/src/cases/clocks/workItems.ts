@@ -51,7 +51,7 @@ function getWorkStatus(
   return isOrdered || isArranged ? 'arranged' : 'notStarted';
 }
 
-/** Returns the items that `investigation` identified. The last update to arrive gives the details. */
+/** Returns the items that `investigation` identified, each with its last update to arrive. */
 export function listInvestigationWork(
   investigation: Investigation,
   events: readonly CaseEventRecord[],

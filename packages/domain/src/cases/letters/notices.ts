@@ -56,7 +56,7 @@ export function buildSafetyAdviceLetter(
   });
 }
 
-/** Reg 14(4). While any action is outstanding, the letter lists it and does not claim completion. */
+/** Reg 14(4). While any action is outstanding, the letter is only a progress update. */
 export function buildWorkCompletedLetter(input: LetterInput): Letter {
   const plannedActions = listPlannedActions(input);
   const isFinished = plannedActions.length === 0;

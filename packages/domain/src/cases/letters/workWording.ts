@@ -1,4 +1,4 @@
-import {convertToLondonTime, formatLongDate, isAfter} from '../../time';
+import {convertToLondonDate, convertToLondonTime, formatLongDate, isAfter} from '../../time';
 import {computeMilestones} from '../clocks/caseState';
 import {computeWorkingDayDueAt} from '../clocks/clock';
 import {isFurtherInvestigationNeeded, isSafetyClockDeferred} from '../clocks/investigations';
@@ -14,7 +14,13 @@ const FURTHER_INVESTIGATION_ACTION = `Investigate further, to find out what othe
 
 type Deadline = Pick<Milestone, 'kind' | 'dueAt'>;
 
-/** A deadline that has passed is never given to the tenant as a target. */
+/** Phrases that complete "We aim to start …" and "We aim to finish …". */
+interface Schedule {
+  start: string;
+  finish: string;
+}
+
+/** A date that has passed is never given to the tenant as a target. */
 function describeDeadline(deadline: Deadline | null, now: string): string {
   if (deadline === null || isAfter(now, deadline.dueAt)) {
     return UNDATED_TARGET;
@@ -25,7 +31,8 @@ function describeDeadline(deadline: Deadline | null, now: string): string {
     : `by ${date}`;
 }
 
-function findSafetyDeadline(input: CaseClockInput, milestones: Milestone[]): Deadline | null {
+export function findSafetyDeadline(input: CaseClockInput): Deadline | null {
+  const milestones = computeMilestones(input);
   const milestone = findNextMilestone(milestones.filter(isSafetyMilestone));
   if (milestone !== null || !isSafetyClockDeferred(input, milestones)) {
     return milestone;
@@ -43,47 +50,44 @@ function describeWork({description, roomName}: WorkItemProgress): string {
   return roomName === '' ? work : `${work} (${roomName})`;
 }
 
-function describeTarget(targetDate: string | null, defaultTarget: string): string {
-  return targetDate === null ? defaultTarget : `by ${formatLongDate(targetDate)}`;
+function describeTargetDate(date: string | null, now: string): string | null {
+  return date === null || date < convertToLondonDate(now) ? null : `by ${formatLongDate(date)}`;
 }
 
-function describePlannedWork(
-  item: WorkItemProgress,
-  defaultStart: string,
-  defaultFinish: string,
-): string {
-  const start = describeTarget(item.targetStartDate, defaultStart);
-  const finish = describeTarget(item.targetFinishDate, defaultFinish);
-  return item.status === 'started'
-    ? `${describeWork(item)}. We have started, and aim to finish ${finish}.`
-    : `${describeWork(item)}. We aim to start ${start} and finish ${finish}.`;
+function describeSchedule({start, finish}: Schedule): string {
+  return start === finish
+    ? `We aim to start and finish ${finish}.`
+    : `We aim to start ${start} and finish ${finish}.`;
 }
 
-function listSafetyActions(
-  items: WorkItemProgress[],
-  deadline: Deadline | null,
-  now: string,
-): string[] {
-  const finish = describeDeadline(deadline, now);
+function describePlannedWork(item: WorkItemProgress, defaults: Schedule, now: string): string {
+  const start = describeTargetDate(item.targetStartDate, now) ?? defaults.start;
+  const finish = describeTargetDate(item.targetFinishDate, now) ?? defaults.finish;
+  const schedule =
+    item.status === 'started'
+      ? `We have started, and aim to finish ${finish}.`
+      : describeSchedule({start, finish});
+  return `${describeWork(item)}. ${schedule}`;
+}
+
+function listSafetyActions(items: WorkItemProgress[], input: CaseClockInput): string[] {
+  const deadline = findSafetyDeadline(input);
+  const schedule = {start: UNDATED_TARGET, finish: describeDeadline(deadline, input.now)};
   if (items.length === 0 && deadline !== null) {
-    return [`Make your home safe. We aim to start ${UNDATED_TARGET} and finish ${finish}.`];
+    return [`Make your home safe. ${describeSchedule(schedule)}`];
   }
-  return items.map(item => describePlannedWork(item, UNDATED_TARGET, finish));
+  return items.map(item => describePlannedWork(item, schedule, input.now));
 }
 
 /** Reg 9(3)(b): each outstanding action with its target start and finish, safety work first. */
 export function listPlannedActions(input: CaseClockInput): string[] {
-  const milestones = computeMilestones(input);
   const items = listWorkItems(input).filter(isWorkOutstanding);
   const safetyItems = items.filter(({kind}) => kind === 'safety');
   const preventativeItems = items.filter(({kind}) => kind === 'preventative');
-  const preventativeDeadline = findNextMilestone(
-    milestones.filter(({kind}) => kind === 'preventativeAction' || kind === 'preventativeStart'),
-  );
-  const preventativeStart = describeDeadline(preventativeDeadline, input.now);
+  const undatedSchedule = {start: UNDATED_TARGET, finish: UNDATED_TARGET};
   return [
-    ...listSafetyActions(safetyItems, findSafetyDeadline(input, milestones), input.now),
-    ...preventativeItems.map(item => describePlannedWork(item, preventativeStart, UNDATED_TARGET)),
+    ...listSafetyActions(safetyItems, input),
+    ...preventativeItems.map(item => describePlannedWork(item, undatedSchedule, input.now)),
     ...(isFurtherInvestigationNeeded(input) ? [FURTHER_INVESTIGATION_ACTION] : []),
   ];
 }

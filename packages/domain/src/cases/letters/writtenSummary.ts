@@ -1,7 +1,6 @@
 import type {InvestigationOutcome} from '../../survey/conclusion';
 import {parseMilestoneKind} from '../clocks/clock';
 import {type Investigation, listInvestigations} from '../clocks/investigations';
-import {isWorkOutstanding, listWorkItems} from '../clocks/workItems';
 import {filterEvents, getInvestigatedHazardTypes} from '../eventQueries';
 import {describeHazards} from './hazardWording';
 import {
@@ -11,7 +10,6 @@ import {
   type Letter,
   type LetterInput,
   type LetterSection,
-  listContactLines,
   splitParagraphs,
 } from './letter';
 import {listCompletedWork, listPlannedActions} from './workWording';
@@ -93,22 +91,4 @@ export function buildWrittenSummary(input: LetterInput): Letter | null {
       buildActionSection(investigation, input),
     ],
   });
-}
-
-/** Returns a warning for each thing that reg 9 requires and the summary cannot state exactly. */
-export function listSummaryWarnings(input: LetterInput): string[] {
-  const dateWarnings = listWorkItems(input)
-    .filter(isWorkOutstanding)
-    .filter(item => item.targetStartDate === null || item.targetFinishDate === null)
-    .map(
-      item =>
-        `“${item.description}” has no target start or finish date. The summary should give both.`,
-    );
-  const hasContactDetails = listContactLines(input.organisation).length > 0;
-  return hasContactDetails
-    ? dateWarnings
-    : [
-        ...dateWarnings,
-        'The summary must say how to contact the landlord. Ask your administrator to add contact details.',
-      ];
 }

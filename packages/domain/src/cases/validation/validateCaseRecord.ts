@@ -36,7 +36,7 @@ function checkPin({lat, lng}: CaseRecord): FieldChecks {
     : {lat: checkCoordinate(lat, RANGES.lat), lng: checkCoordinate(lng, RANGES.lng)};
 }
 
-/** Checks a new or edited case, for forms, imports and the REST API. Returns no entries if valid. */
+/** Checks a case, for forms, imports and the REST API. Returns no entries if valid. */
 export function validateCaseRecord(caseRecord: CaseRecord, now: string): FieldErrors {
   const parsedUprn = parseUprn(caseRecord.uprn);
   return collectFieldErrors({

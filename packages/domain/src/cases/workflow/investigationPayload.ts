@@ -62,7 +62,7 @@ function isEmergencyInvestigated(input: CaseClockInput): boolean {
 /**
  * Returns the investigation to record with an `emergencyActionCompleted`, at the same `occurredAt`,
  * or null if the emergency already has one. `input` is the case before either event. Without a
- * survey the required work is undetermined, so a further investigation is needed (reg 8).
+ * concluded survey the required work is unknown, so a further investigation is needed (reg 8).
  */
 export function buildCompanionInvestigation(
   input: CaseClockInput,
@@ -76,6 +76,6 @@ export function buildCompanionInvestigation(
     ...draft,
     outcome: 'emergencyHazard',
     findings: draft.findings || note,
-    needsFurtherInvestigation: survey === null,
+    needsFurtherInvestigation: draft.outcome === null,
   };
 }
