@@ -14,3 +14,5 @@ export const LIMITS = {
   nameLength: 120,
   addressLength: 300,
 } as const;
+
+export const MIN_PASSWORD_LENGTH = 10;
