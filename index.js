@@ -1,9 +1,13 @@
-/**
- * @format
- */
-
 import {AppRegistry} from 'react-native';
-import App from './App';
+import {App, runBackgroundSync} from './App';
 import {name as appName} from './app.json';
+import {createNativeServices, registerHeadlessTask} from './src/services/platform/native';
 
-AppRegistry.registerComponent(appName, () => App);
+const services = createNativeServices();
+
+function NativeApp() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => NativeApp);
+registerHeadlessTask(() => runBackgroundSync(services));

@@ -1,0 +1,2 @@
+export {registerHeadlessTask} from './backgroundTasks';
+export {createNativeServices} from './createNativeServices';
