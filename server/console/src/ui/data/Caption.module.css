@@ -1,0 +1,5 @@
+.caption {
+  display: block;
+  color: var(--color-secondary-text);
+  font: var(--font-caption);
+}
