@@ -2,7 +2,7 @@ import type {Role} from '@dewmark/domain';
 import type {Request, Response} from 'express';
 import type {z} from 'zod';
 import type {Context} from '../dependencies';
-import type {UserPrincipal} from '../modules/auth/principal';
+import type {SessionPrincipal} from '../modules/auth/principal';
 import type {ErrorCode, ProblemExtensions} from './errors';
 
 type Access = readonly Role[] | 'public';
@@ -38,7 +38,7 @@ type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
 
 interface HandlerInput<Roles extends Access, Input extends RequestDefinition> {
   context: Context;
-  principal: Roles extends 'public' ? null : UserPrincipal;
+  principal: Roles extends 'public' ? null : SessionPrincipal;
   params: Parsed<Input['params']>;
   query: Parsed<Input['query']>;
   headers: Parsed<Input['headers']>;

@@ -1,4 +1,4 @@
-import {SURVEY_STEP_LABELS} from '@dewmark/domain';
+import {type FieldErrors, SURVEY_STEP_LABELS} from '@dewmark/domain';
 import {z} from 'zod';
 import {createEnumSchema, idSchema, sha256Schema} from './schemas';
 
@@ -64,6 +64,7 @@ export const problemSchema = z
   })
   .meta({id: 'Problem', description: 'RFC 9457 problem details.'});
 
+type FieldError = z.output<typeof fieldErrorSchema>;
 export type Problem = z.output<typeof problemSchema>;
 export type ProblemExtensions = Partial<Omit<Problem, 'title' | 'status' | 'code'>>;
 
@@ -84,4 +85,20 @@ export function createFieldError(
   message: string = ERROR_CATALOGUE[code].title,
 ): ApiError {
   return new ApiError(code, {detail: message, errors: [{field, message}]});
+}
+
+export function createValidationError(
+  errors: FieldError[],
+  extensions: ProblemExtensions = {},
+): ApiError {
+  const detail = errors.map(({field, message}) => `${field}: ${message}`).join('; ');
+  return new ApiError('validation_failed', {detail, errors, ...extensions});
+}
+
+/** Throws `validation_failed` if one of the domain's validators returned any message. */
+export function assertNoFieldErrors(fieldErrors: FieldErrors): void {
+  const errors = Object.entries(fieldErrors).map(([field, message]) => ({field, message}));
+  if (errors.length > 0) {
+    throw createValidationError(errors);
+  }
 }

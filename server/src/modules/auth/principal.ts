@@ -1,5 +1,5 @@
 import {getKeys, type Role, ROLE_LABELS} from '@dewmark/domain';
-import type {Actor} from '../users/schemas';
+import type {Actor, User} from '../users/schemas';
 
 export const ALL_ROLES: readonly Role[] = getKeys(ROLE_LABELS);
 
@@ -13,5 +13,13 @@ export interface Principal {
 
 export interface UserPrincipal extends Principal {
   actor: Actor;
+}
+
+export interface SessionPrincipal extends UserPrincipal {
+  user: User;
   sessionId: string;
+}
+
+export function createUserPrincipal({orgId, id, displayName, role}: User): UserPrincipal {
+  return {orgId, role, actor: {id, displayName, role}};
 }

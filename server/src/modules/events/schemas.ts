@@ -4,8 +4,10 @@ import {
   CLOSURE_TYPE_LABELS,
   CONTACT_METHOD_LABELS,
   CONTACT_RESULT_LABELS,
+  MAX_ISSUED_TEXT_LENGTH,
   OUTCOME_LABELS,
   SUMMARY_METHOD_LABELS,
+  TIMING_PROBLEM_LABELS,
 } from '@dewmark/domain';
 import {z} from 'zod';
 import {
@@ -21,9 +23,6 @@ import {
 import {photoSchema} from '../photos/schemas';
 import {hazardTypeSchema, workItemSchema} from '../surveys/assessmentSchemas';
 import {actorSchema} from '../users/schemas';
-
-/** A written summary quotes the findings and every work item, each up to a note in length. */
-const MAX_ISSUED_TEXT_LENGTH = 200_000;
 
 type DeclareDefault = <Value>(
   schema: z.ZodType<Value>,
@@ -113,7 +112,7 @@ export const caseEventSchema = caseEventRecordSchema
     z.object({
       recordedAt: instantSchema,
       actor: actorSchema.or(z.null()),
-      timingProblem: z.enum(['inFuture', 'beforeReport', 'outOfOrder']).nullable(),
+      timingProblem: createEnumSchema(TIMING_PROBLEM_LABELS).nullable(),
       clockOffsetMs: z.number().nullable(),
     }),
   )

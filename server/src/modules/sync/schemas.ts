@@ -58,7 +58,13 @@ const outboxItemSchema = z
 export const pushRequestSchema = z
   .object({
     caseId: idSchema,
-    items: z.array(outboxItemSchema).max(MAX_ITEMS_PER_PUSH),
+    items: z
+      .array(outboxItemSchema)
+      .max(MAX_ITEMS_PER_PUSH)
+      .refine(
+        items => new Set(items.map(item => item.id)).size === items.length,
+        'Item ids must be distinct',
+      ),
     chainHead: sha256Schema
       .nullable()
       .default(null)
@@ -120,12 +126,10 @@ export const pullResultSchema = z
     hasMore: z.boolean(),
     serverTime: instantSchema,
     epoch: z.string().meta({description: 'Changes when the server is restored from a backup.'}),
-    epochStartRevision: z
-      .int()
-      .meta({
-        description:
-          'The last revision before this epoch began. A higher one from an earlier epoch was lost.',
-      }),
+    epochStartRevision: z.int().meta({
+      description:
+        'The last revision before this epoch began. A higher one from an earlier epoch was lost.',
+    }),
     isReset: z.boolean().meta({description: 'True on the first page of a full pull.'}),
   })
   .meta({id: 'PullResult'});

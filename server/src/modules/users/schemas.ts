@@ -31,7 +31,8 @@ export const newUserSchema = z.object({
 
 export const userUpdateSchema = z
   .strictObject({displayName: requiredNameSchema, role: roleSchema, disabled: z.boolean()})
-  .partial();
+  .partial()
+  .refine(update => Object.keys(update).length > 0, 'Expected displayName, role or disabled');
 
 export type Actor = z.output<typeof actorSchema>;
 export type User = z.output<typeof userSchema>;

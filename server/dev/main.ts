@@ -1,0 +1,25 @@
+import path from 'node:path';
+import {migrateDatabase} from '../src/db/migrate';
+import {SERVER_DIRECTORY} from '../src/paths';
+import {runCommand} from '../src/runCommand';
+import {startServer} from '../src/startServer';
+import {createDatabaseIfMissing, getDatabaseUrl, loadEnvironmentFiles} from './database';
+import {createDevelopmentDependencies} from './dependencies';
+
+const DEFAULT_PORT = 4000;
+const DEFAULT_PHOTO_DIRECTORY = path.join(SERVER_DIRECTORY, '.data/photos');
+
+await runCommand(async () => {
+  loadEnvironmentFiles();
+  const {PORT, PHOTO_DIRECTORY} = process.env;
+  const databaseUrl = getDatabaseUrl();
+  await createDatabaseIfMissing(databaseUrl);
+
+  const dependencies = createDevelopmentDependencies(
+    databaseUrl,
+    PHOTO_DIRECTORY || DEFAULT_PHOTO_DIRECTORY,
+  );
+  await migrateDatabase(dependencies.pool, dependencies.logger);
+  const url = await startServer(dependencies, '127.0.0.1', Number(PORT || DEFAULT_PORT));
+  return `Dewmark server listening on ${url}`;
+});

@@ -1,0 +1,158 @@
+import type {
+  CaseEventType,
+  CaseStatus,
+  ClockDefaults,
+  HazardType,
+  MilestoneBasis,
+  MilestoneKind,
+  MilestoneState,
+  PhotoContentType,
+  PinSource,
+  Role,
+} from '@dewmark/domain';
+import type {Generated} from 'kysely';
+
+/** The schema that the migrations create, in camel case. A timestamp is an ISO instant. */
+export interface Tables {
+  organisations: {
+    id: string;
+    orgCode: string;
+    name: string;
+    clockDefaults: ClockDefaults;
+    bankHolidays: string[];
+    contact: Generated<{address: string; phone: string; email: string}>;
+    dutyPhone: Generated<string>;
+    isSsoEnabled: Generated<boolean>;
+    wrappedDataKey: Buffer;
+    createdAt: string;
+  };
+  users: {
+    orgId: string;
+    id: string;
+    username: string;
+    displayName: string;
+    role: Role;
+    passwordHash: string;
+    disabled: Generated<boolean>;
+  };
+  sessions: {
+    orgId: string;
+    id: string;
+    userId: string;
+    deviceName: string;
+    createdAt: string;
+    lastSyncAt: string | null;
+    queuedRecordCount: Generated<number>;
+    queuedPhotoCount: Generated<number>;
+  };
+  sessionTokens: {
+    accessTokenHash: string;
+    refreshTokenHash: string;
+    orgId: string;
+    sessionId: string;
+    generation: number;
+    issuedAt: string;
+  };
+  caseCounters: {
+    orgId: string;
+    revision: Generated<number>;
+    epoch: Generated<string>;
+    epochStartRevision: Generated<number>;
+  };
+  propertyCounters: {orgId: string; revision: Generated<number>};
+  properties: {
+    orgId: string;
+    uprn: string;
+    address: string;
+    lat: number | null;
+    lng: number | null;
+    revision: number;
+  };
+  cases: {
+    orgId: string;
+    id: string;
+    uprn: string;
+    address: string;
+    lat: number | null;
+    lng: number | null;
+    pinSource: PinSource | null;
+    hazardTypes: HazardType[];
+    reportedAt: string;
+    assigneeId: string | null;
+    externalRef: string | null;
+    appointmentAt: string | null;
+    encryptedHousehold: Buffer;
+    clockDefaults: ClockDefaults;
+    status: CaseStatus;
+    emergency: boolean;
+    nextDueAt: string | null;
+    revision: Generated<number>;
+    createdAt: string;
+    updatedAt: string;
+  };
+  caseAssignees: {orgId: string; userId: string; caseId: string};
+  milestones: {
+    orgId: string;
+    caseId: string;
+    id: string;
+    sortIndex: number;
+    kind: MilestoneKind;
+    basis: MilestoneBasis;
+    startsAt: string;
+    dueAt: string;
+    doneAt: string | null;
+    result: MilestoneState | null;
+  };
+  surveyDrafts: {orgId: string; id: string; caseId: string; encryptedContent: Buffer};
+  acceptedItems: {orgId: string; caseId: string; id: string};
+  caseEvents: {
+    orgId: string;
+    caseId: string;
+    id: string;
+    arrivalIndex: number;
+    type: CaseEventType;
+    occurredAt: string;
+    encryptedContent: Buffer;
+  };
+  auditEvents: {
+    orgId: string;
+    caseId: string;
+    id: string;
+    arrivalIndex: number;
+    action: string;
+    at: string;
+    encryptedContent: Buffer;
+  };
+  photos: {
+    orgId: string;
+    id: string;
+    caseId: string;
+    sha256: string;
+    contentType: PhotoContentType;
+    byteCount: number;
+    uploadedAt: string;
+  };
+  seals: {
+    orgId: string;
+    surveyId: string;
+    caseId: string;
+    uprn: string;
+    chainIndex: number;
+    version: number;
+    sealedAt: string;
+    encryptedCanonicalJson: Buffer;
+    prevSealHash: string | null;
+    sealHash: string;
+    signature: string;
+    keyId: string;
+  };
+  lostSeals: {
+    orgId: string;
+    uprn: string;
+    sealHash: string;
+    replacementSealHash: string;
+    encryptedEntry: Buffer;
+    signature: string;
+    keyId: string;
+  };
+}

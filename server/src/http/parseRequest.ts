@@ -1,0 +1,58 @@
+import {promisify} from 'node:util';
+import express, {type Request, type Response} from 'express';
+import type {z} from 'zod';
+import type {RequestDefinition} from './defineRoute';
+import {createFieldError, createValidationError} from './errors';
+
+const DEFAULT_MAX_BODY_BYTES = 1024 * 1024;
+const MAX_REPORTED_ERROR_COUNT = 20;
+
+function validateInput<Output>(
+  schema: z.ZodType<Output> | undefined,
+  input: unknown,
+  describeInvalidInput?: RequestDefinition['describeInvalidBody'],
+): Output | undefined {
+  const result = schema?.safeParse(input);
+  if (!result?.error) {
+    return result?.data;
+  }
+  const issues = result.error.issues.slice(0, MAX_REPORTED_ERROR_COUNT);
+  const errors = issues.map(({path, message}) => ({field: path.join('.') || 'body', message}));
+  throw createValidationError(errors, describeInvalidInput?.(input, issues[0]?.path ?? []));
+}
+
+async function readBody(
+  definition: RequestDefinition,
+  request: Request,
+  response: Response,
+): Promise<unknown> {
+  const type = [...(definition.contentTypes ?? ['application/json'])];
+  if (!request.is(type)) {
+    const message = `Send a body with Content-Type ${type.join(' or ')}`;
+    throw createFieldError('unsupported_media_type', 'Content-Type', message);
+  }
+  const options = {type, limit: definition.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES};
+  if (definition.contentTypes) {
+    await promisify(express.raw(options))(request, response);
+    return request.body;
+  }
+  await promisify(express.json(options))(request, response);
+  return validateInput(definition.body, request.body, definition.describeInvalidBody);
+}
+
+/** Reads and validates each part of `request` that `definition` declares. */
+export async function parseRequest(
+  definition: RequestDefinition,
+  request: Request,
+  response: Response,
+) {
+  const headerNames = Object.keys(definition.headers?.shape ?? {});
+  const headers = Object.fromEntries(headerNames.map(name => [name, request.get(name)]));
+  const hasBody = definition.body !== undefined || definition.contentTypes !== undefined;
+  return {
+    params: validateInput(definition.params, request.params),
+    query: validateInput(definition.query, request.query),
+    headers: validateInput(definition.headers, headers),
+    body: hasBody ? await readBody(definition, request, response) : undefined,
+  };
+}

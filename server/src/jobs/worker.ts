@@ -1,0 +1,17 @@
+import {run, type Runner} from 'graphile-worker';
+import type {Context} from '../dependencies';
+import {createWorkerLogger} from '../logger';
+import {createTaskList} from './tasks';
+
+const CONCURRENT_JOB_COUNT = 2;
+
+export function startWorker(context: Context): Promise<Runner> {
+  return run({
+    pgPool: context.pool,
+    taskList: createTaskList(context),
+    parsedCronItems: [],
+    concurrency: CONCURRENT_JOB_COUNT,
+    noHandleSignals: true,
+    logger: createWorkerLogger(context.logger),
+  });
+}

@@ -1,0 +1,20 @@
+import type {ClockDefaults} from '@dewmark/domain';
+import type {Signer} from '../../crypto/signer';
+import type {WriteBatch} from '../../db/writeBatch';
+import type {CaseReader} from './loadCases';
+import type {Case} from './schemas';
+
+/** The environment of one `changeCase` transaction. `database` is that transaction. */
+export interface CaseChange extends CaseReader {
+  /** The organisation's current defaults, which apply to a new case only. */
+  clockDefaults: ClockDefaults;
+  signer: Signer;
+  /** Further writes and jobs that commit with the case. */
+  batch: WriteBatch;
+}
+
+/** Returns the input of the domain's clock and event rules. */
+export function buildClockInput({bankHolidays, now}: CaseReader, caseCopy: Case) {
+  const {events, clockDefaults} = caseCopy;
+  return {caseRecord: caseCopy, events, clockDefaults, bankHolidays, now};
+}

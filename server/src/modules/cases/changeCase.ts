@@ -1,0 +1,114 @@
+import {computeCaseState, isDeepEqual, preserveCompletedMilestones} from '@dewmark/domain';
+import {isUniqueViolation} from '../../db/connection';
+import {createWriteBatch} from '../../db/writeBatch';
+import type {Context} from '../../dependencies';
+import type {Principal} from '../auth/principal';
+import {countSealedSurveys} from '../surveys/surveyList';
+import {buildClockInput, type CaseChange} from './caseChange';
+import {loadCases} from './loadCases';
+import {incrementRevision, lockProperties} from './queries';
+import type {Case} from './schemas';
+import {addCaseWrites} from './writeQueries';
+
+const MAX_ATTEMPT_COUNT = 5;
+
+export interface CaseChangeRequest {
+  caseId: string;
+  /** Every UPRN that `apply` may give the case, so that those properties are locked too. */
+  uprns?: string[];
+  /**
+   * Returns the changed case without mutating `storedCase`, which is undefined for a new id.
+   * It checks the principal's access, and may be called again if the transaction is retried.
+   */
+  apply: (change: CaseChange, storedCase: Case | undefined) => Case | Promise<Case>;
+}
+
+/** The case moved to another property while this transaction waited for the lock. */
+class StaleLockError extends Error {}
+
+function recomputeState(change: CaseChange, caseCopy: Case): Case {
+  const {status, emergency, milestones} = computeCaseState({
+    ...buildClockInput(change, caseCopy),
+    hasSurvey: caseCopy.surveys.length > 0,
+  });
+  return {
+    ...caseCopy,
+    status,
+    emergency,
+    milestones: preserveCompletedMilestones(caseCopy.milestones, milestones),
+  };
+}
+
+async function saveCase(change: CaseChange, before: Case | undefined, after: Case): Promise<Case> {
+  addCaseWrites(change, before, after);
+  await change.batch.execute();
+
+  // Every case at a property carries its chain, so a seal revises them all.
+  const hasNewSeal = countSealedSurveys(after.surveys) > countSealedSurveys(before?.surveys ?? []);
+  const column = hasNewSeal ? 'uprn' : 'id';
+  return {
+    ...after,
+    revision: await incrementRevision(change.database, after.orgId, column, after[column]),
+  };
+}
+
+async function attemptChange(
+  context: Context,
+  principal: Principal,
+  {caseId, uprns = [], apply}: CaseChangeRequest,
+): Promise<Case> {
+  const cipher = await context.keyring.getCipher(principal.orgId);
+
+  return context.database.transaction().execute(async database => {
+    const {lockedUprns, ...clockSettings} = await lockProperties(
+      database,
+      principal.orgId,
+      caseId,
+      uprns,
+    );
+    const change: CaseChange = {
+      ...clockSettings,
+      database,
+      principal,
+      cipher,
+      signer: context.signer,
+      now: context.getCurrentTime(),
+      batch: createWriteBatch(database),
+    };
+    const [storedCase] = await loadCases(change, [caseId]);
+    if (storedCase && !lockedUprns.includes(storedCase.uprn)) {
+      throw new StaleLockError(`The uprn of case ${caseId} changed before it was locked`);
+    }
+
+    const changedCase = recomputeState(change, await apply(change, storedCase));
+    if (isDeepEqual(storedCase, changedCase)) {
+      await change.batch.execute();
+      return changedCase;
+    }
+    return saveCase(change, storedCase, {...changedCase, updatedAt: change.now});
+  });
+}
+
+/**
+ * The only way to create or change a case. In one transaction it locks the property (which also
+ * serialises every case there), loads the case, applies the change, recomputes status and
+ * milestones, saves the difference and increments the revision.
+ */
+export async function changeCase(
+  context: Context,
+  principal: Principal,
+  request: CaseChangeRequest,
+): Promise<Case> {
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    try {
+      return await attemptChange(context, principal, request);
+    } catch (error) {
+      // A unique violation is a race with another property for an id or externalRef. The next
+      // attempt sees the winner's row and reports the conflict properly.
+      const isRace = error instanceof StaleLockError || isUniqueViolation(error);
+      if (!isRace || attemptCount === MAX_ATTEMPT_COUNT) {
+        throw error;
+      }
+    }
+  }
+}
