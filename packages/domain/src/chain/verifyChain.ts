@@ -97,7 +97,8 @@ function traverseChain(input: ChainVerificationInput): {
   const documents: (SealedDocument | null)[] = [];
 
   for (const [index, entry] of entries.entries()) {
-    const trustedEntry = trustedEntries.get(index + 1);
+    // After a gap this is the missing entry; for a repeated index, the entry that it repeats.
+    const trustedEntry = trustedEntries.get(Math.min(index + 1, entry.chainIndex));
     const reason = findSealProblem(entry, entries[index - 1], trustedEntry, input);
     if (reason) {
       // The version and date of an altered entry may be altered too.

@@ -1,4 +1,5 @@
 export * from './correctionReason';
+export * from './dateRange';
 export * from './describeRange';
 export * from './parseDecimal';
 export * from './parseUprn';

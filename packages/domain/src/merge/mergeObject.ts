@@ -109,10 +109,12 @@ function mergeChildren(
   return mergedChildren;
 }
 
-/** Merges a field that the local side changed to something other than the server's value. */
 function mergeField(versions: Versions<JsonObject>, field: string, scope: MergeScope): unknown {
   const nestedRule = scope.rule.nestedObjects?.[field];
   const childRule = scope.rule.childArrays?.[field];
+  if (isDeepEqual(versions.base?.[field], versions.local[field])) {
+    return versions.server[field];
+  }
   if (isDeepEqual(versions.base?.[field], versions.server[field])) {
     return versions.local[field];
   }
@@ -131,15 +133,12 @@ function mergeField(versions: Versions<JsonObject>, field: string, scope: MergeS
 /** Applies the changes from `base` to `local` onto `server`, which is returned if there are none. */
 export function mergeObject(versions: Versions<JsonObject>, scope: MergeScope): JsonObject {
   const {base, local, server} = versions;
-  const changedFields = Object.keys(local).filter(
-    field => !isDeepEqual(local[field], base?.[field]) && !isDeepEqual(local[field], server[field]),
-  );
-  if (changedFields.length === 0) {
+  if (isDeepEqual(local, base) || isDeepEqual(local, server)) {
     return server;
   }
   const {fieldGroup = []} = scope.rule;
   const merged = {...server, ...mergeAtomically(versions, fieldGroup, scope)};
-  for (const field of changedFields.filter(name => !fieldGroup.includes(name))) {
+  for (const field of Object.keys(local).filter(name => !fieldGroup.includes(name))) {
     merged[field] = mergeField(versions, field, scope);
   }
   return merged;

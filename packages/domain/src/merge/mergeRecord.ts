@@ -65,30 +65,32 @@ function removeContestedPhotos(
 
 function restoreChildren<Child extends {id: string}>(
   children: Child[],
-  referencedIds: Iterable<string>,
-  candidates: Child[],
+  referencedIds: ReadonlySet<string>,
+  baseChildren: Child[],
 ): Child[] {
-  const missingIds = new Set(referencedIds);
-  children.forEach(child => missingIds.delete(child.id));
-  // A child that both sides hold is never missing, so none is restored twice.
-  return missingIds.size === 0
-    ? children
-    : [...children, ...candidates.filter(child => missingIds.has(child.id))];
+  const keptChildren = new Map(children.map(child => [child.id, child]));
+  if (baseChildren.every(({id}) => keptChildren.has(id) || !referencedIds.has(id))) {
+    return children;
+  }
+  const requiredBaseChildren = baseChildren.filter(
+    ({id}) => keptChildren.has(id) || referencedIds.has(id),
+  );
+  // A Map keeps the position of a key's first entry and the value of its last.
+  return [
+    ...new Map([...requiredBaseChildren, ...children].map(child => [child.id, child])).values(),
+  ];
 }
 
-/** Restores the deleted rooms and photos that the surviving children of `merged` refer to. */
-function restoreReferencedChildren(
-  merged: SurveyRecord,
-  local: SurveyRecord,
-  server: SurveyRecord,
-): SurveyRecord {
-  const roomIds = [...merged.readings, ...merged.moistureReadings, ...merged.roomTemperatures].map(
-    item => item.roomId,
-  );
-  const rooms = restoreChildren(merged.rooms, roomIds, [...server.rooms, ...local.rooms]);
+/**
+ * Restores, at their old positions, the deleted rooms and photos that surviving children refer to.
+ * Only an unedited child can have been deleted, so `base` holds its latest value.
+ */
+function restoreReferencedChildren(merged: SurveyRecord, base: SurveyRecord): SurveyRecord {
+  const roomItems = [...merged.readings, ...merged.moistureReadings, ...merged.roomTemperatures];
+  const roomIds = new Set(roomItems.map(item => item.roomId));
+  const rooms = restoreChildren(merged.rooms, roomIds, base.rooms);
   const photoIds = getReferencedPhotoIds({...merged, rooms});
-  const photos = restoreChildren(merged.photos, photoIds, [...server.photos, ...local.photos]);
-  return {...merged, rooms, photos};
+  return {...merged, rooms, photos: restoreChildren(merged.photos, photoIds, base.photos)};
 }
 
 function mergeSurvey(
@@ -98,7 +100,8 @@ function mergeSurvey(
 ): MergeResult<SurveyRecord> {
   const effectiveBase = base && removeContestedPhotos(base, local, server);
   const {record, conflicts} = mergeByRule(effectiveBase, local, server, SURVEY_MERGE_RULE);
-  return {record: recomputeSurvey(restoreReferencedChildren(record, local, server)), conflicts};
+  const restoredRecord = base ? restoreReferencedChildren(record, base) : record;
+  return {record: recomputeSurvey(restoredRecord), conflicts};
 }
 
 /**

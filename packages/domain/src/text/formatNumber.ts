@@ -1,11 +1,15 @@
 const MINUS_SIGN = '−';
 const MAX_DECIMAL_COUNT = 6;
 
+function insertThousandsSeparators(integerPart: string): string {
+  return integerPart.replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
 /** Formats with a fixed number of decimals, thousands separators and a typographic minus sign. */
 export function formatNumber(value: number, decimalCount = 0): string {
   const digits = Math.abs(value).toFixed(decimalCount);
   const sign = value < 0 && Number(digits) !== 0 ? MINUS_SIGN : '';
-  return sign + digits.replace(/^\d+/, integerPart => integerPart.replace(/\B(?=(\d{3})+$)/g, ','));
+  return sign + digits.replace(/^\d{4,}/, insertThousandsSeparators);
 }
 
 /** Formats an entered value with all of its decimals, and at least `minDecimalCount`. */

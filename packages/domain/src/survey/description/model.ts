@@ -40,21 +40,17 @@ interface ItemInput extends Partial<Omit<DescribedItem, 'fields' | 'headingField
   headingFields?: OptionalField[];
 }
 
-export function createItem({
-  fields,
-  headingFields = [],
-  status = null,
-  ...item
-}: ItemInput): DescribedItem {
+export function createItem(input: ItemInput): DescribedItem {
+  const {key, noun = null, parentTitle = null, title = null, status, photoIds = []} = input;
   return {
-    noun: null,
-    parentTitle: null,
-    title: null,
-    photoIds: [],
-    ...item,
-    status: status && {label: status.label, tone: status.tone},
-    fields: fields.filter(field => field !== null),
-    headingFields: headingFields.filter(field => field !== null),
+    key,
+    noun,
+    parentTitle,
+    title,
+    status: status ? {label: status.label, tone: status.tone} : null,
+    fields: input.fields.filter(field => field !== null),
+    headingFields: input.headingFields?.filter(field => field !== null) ?? [],
+    photoIds,
   };
 }
 
