@@ -1,45 +1,17 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
+import {getSessionManager} from './src/app/getSessionManager';
+import {RootProviders} from './src/app/providers/RootProviders';
+import {SessionRouter} from './src/app/SessionRouter';
+import type {AppServices} from './src/services/platform';
 
-import { NewAppScreen } from '@react-native/new-app-screen';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
-import {
-  SafeAreaProvider,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
-
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
-
+export function App({services}: {services: AppServices}) {
   return (
-    <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
-    </SafeAreaProvider>
+    <RootProviders services={services} sessionManager={getSessionManager(services)}>
+      <SessionRouter />
+    </RootProviders>
   );
 }
 
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
-
-  return (
-    <View style={styles.container}>
-      <NewAppScreen
-        templateFileName="App.tsx"
-        safeAreaInsets={safeAreaInsets}
-      />
-    </View>
-  );
+/** Syncs once with no user interface, for a process that Android starts in the background. */
+export function runBackgroundSync(services: AppServices): Promise<void> {
+  return getSessionManager(services).runBackgroundSync();
 }
-
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
-});
-
-export default App;

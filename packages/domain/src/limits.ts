@@ -16,3 +16,6 @@ export const LIMITS = {
 } as const;
 
 export const MIN_PASSWORD_LENGTH = 10;
+
+/** Below this much free space, the app warns before a photo is captured. */
+export const LOW_FREE_SPACE_BYTES = 200 * MEGABYTE;

@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, Platform, StatusBar, StyleSheet} from 'react-native';
+import {StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useColors, useIsDarkMode, type ColorName} from '../../../theme';
 
@@ -11,19 +11,14 @@ interface ScreenProps {
   hasDarkHeader?: boolean;
 }
 
-/**
- * The root of every screen. It applies the side insets; headers and bars apply the top and bottom
- * ones. It shrinks for the keyboard on Android; on iOS `ScrollContent` adjusts its own insets.
- */
+/** The root of a screen. It applies the side insets; headers and bars apply the other two. */
 export function Screen({children, background = 'background', hasDarkHeader = false}: ScreenProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isDarkMode = useIsDarkMode();
   const isFocused = useIsFocused();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      enabled={Platform.OS === 'android'}
+    <View
       style={[
         styles.screen,
         {backgroundColor: colors[background], paddingLeft: insets.left, paddingRight: insets.right},
@@ -32,7 +27,7 @@ export function Screen({children, background = 'background', hasDarkHeader = fal
         <StatusBar barStyle={isDarkMode || hasDarkHeader ? 'light-content' : 'dark-content'} />
       )}
       {children}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -1,4 +1,5 @@
 export * from './ActionBar';
+export * from './BrandedScreen';
 export * from './FocusOrder';
 export * from './Screen';
 export * from './ScreenHeader';
@@ -6,4 +7,5 @@ export * from './ScrollContent';
 export * from './Sheet';
 export * from './Stack';
 export * from './TabHeader';
+export * from './TabScreen';
 export * from './TwoColumns';

@@ -1,0 +1,36 @@
+import {AppText, Card, DividedList} from '../../../shared/components/ui';
+import {useServices} from '../../../shared/hooks';
+import {LinkRow} from './LinkRow';
+
+const OFFICIAL_SOURCES = [
+  {
+    title: 'Awaab’s Law regulations',
+    subtitle: 'SI 2025/1042 on legislation.gov.uk',
+    url: 'https://www.legislation.gov.uk/uksi/2025/1042',
+  },
+  {
+    title: 'Hazard rating (HHSRS) amendments',
+    subtitle: 'SI 2026/571 on legislation.gov.uk',
+    url: 'https://www.legislation.gov.uk/uksi/2026/571',
+  },
+];
+
+export function AboutCard() {
+  const {config} = useServices();
+  return (
+    <Card title="About Dewmark" subtitle={`Version ${config.appVersion}`}>
+      <AppText>
+        Dewmark is independent of government and is not a government product. Its legal references
+        are for information only.
+      </AppText>
+      <DividedList>
+        {OFFICIAL_SOURCES.map(source => (
+          <LinkRow key={source.url} {...source} />
+        ))}
+      </DividedList>
+      <AppText variant="caption" color="secondaryText">
+        Crash and performance reports never include survey content.
+      </AppText>
+    </Card>
+  );
+}

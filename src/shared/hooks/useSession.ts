@@ -1,0 +1,14 @@
+import {createContext} from 'react';
+import type {Session, SessionManager} from '../../services/session';
+import {useRequiredContext} from './useRequiredContext';
+
+export const SessionManagerContext = createContext<SessionManager | null>(null);
+export const SessionContext = createContext<Session | null>(null);
+
+export function useSessionManager(): SessionManager {
+  return useRequiredContext(SessionManagerContext, 'SessionManagerContext');
+}
+
+export function useSession(): Session {
+  return useRequiredContext(SessionContext, 'SessionContext');
+}
