@@ -1,4 +1,4 @@
 import type {Position} from '@dewmark/domain';
 
-/** Among the seeded cases, so that photos are GPS verified with the default settings. */
-export const DEFAULT_POSITION: Position = {lat: 53.4808, lng: -2.2426};
+/** On the seeded Alder Road estate, so that photos there are GPS verified by default. */
+export const DEFAULT_POSITION: Position = {lat: 53.7364, lng: -1.8814};

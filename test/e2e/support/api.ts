@@ -34,7 +34,7 @@ export function createOrganisationApi(baseUrl: string, organisation: TestOrganis
     createCase(fields: Partial<Schemas['NewCase']> = {}) {
       const body = {
         uprn: String(nextUprn++),
-        address: '14 Alder Road, Leeds LS9 6AB',
+        address: '14 Alder Road, Millbeck, MB4 2QT',
         reportedAt: new Date().toISOString(),
         assigneeId: organisation.surveyor.id,
         ...DEFAULT_POSITION,
