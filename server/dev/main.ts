@@ -1,5 +1,6 @@
 import path from 'node:path';
 import {migrateDatabase} from '../src/db/migrate';
+import {createContext} from '../src/dependencies';
 import {SERVER_DIRECTORY} from '../src/paths';
 import {runCommand} from '../src/runCommand';
 import {startServer} from '../src/startServer';
@@ -11,7 +12,7 @@ const DEFAULT_PHOTO_DIRECTORY = path.join(SERVER_DIRECTORY, '.data/photos');
 
 await runCommand(async () => {
   loadEnvironmentFiles();
-  const {PORT, PHOTO_DIRECTORY} = process.env;
+  const {PORT, PHOTO_DIRECTORY, SEED} = process.env;
   const databaseUrl = getDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
 
@@ -20,6 +21,10 @@ await runCommand(async () => {
     PHOTO_DIRECTORY || DEFAULT_PHOTO_DIRECTORY,
   );
   await migrateDatabase(dependencies.pool, dependencies.logger);
+  if (SEED !== 'false') {
+    const {seedDatabase} = await import('./seed/seedDatabase');
+    await seedDatabase(createContext(dependencies));
+  }
   const url = await startServer(dependencies, '127.0.0.1', Number(PORT || DEFAULT_PORT));
   return `Dewmark server listening on ${url}`;
 });
