@@ -60,7 +60,10 @@ async function storePage(
     await markAllCopies(transaction, 'unconfirmed');
   }
   for (const caseId of page.removedCaseIds) {
-    await removeCase(transaction, caseId);
+    // A restored server's assignments may be older than this copy; `finishPull` decides.
+    if ((await findCopy(transaction, caseId))?.state !== 'previousEpoch') {
+      await removeCase(transaction, caseId);
+    }
   }
   for (const copy of page.cases) {
     await storePulledCase(transaction, copy, page, progress);

@@ -1,5 +1,6 @@
 import {
   createCorrection,
+  createSurveyRecord,
   extractSurveyRecord,
   isDeepEqual,
   mergeRecord,
@@ -16,22 +17,35 @@ import {filterSurveyEntries, type SurveyItem} from './outboxItems';
 const DEFAULT_CORRECTION_REASON =
   'Changes made on a second device while this survey was being sealed.';
 
-type SurveyChange = Pick<SurveyItem, 'baseRecord' | 'record'>;
-
 /** Gives `record` the fields that identify `target`, so that only their content can differ. */
 function copyIdentity(record: SurveyRecord, target: SurveyRecord): SurveyRecord {
   const {id, parentId, correctionReason, startedAt, finalisedAt} = target;
   return {...extractSurveyRecord(record), id, parentId, correctionReason, startedAt, finalisedAt};
 }
 
-function applyChange(target: SurveyRecord, {baseRecord, record}: SurveyChange): SurveyRecord {
-  return record
-    ? mergeRecord(
-        baseRecord && copyIdentity(baseRecord, target),
-        copyIdentity(record, target),
-        target,
-      ).record
-    : target;
+function applyChange(
+  target: SurveyRecord,
+  baseRecord: SurveyRecord | null,
+  record: SurveyRecord,
+): SurveyRecord {
+  return mergeRecord(
+    baseRecord && copyIdentity(baseRecord, target),
+    copyIdentity(record, target),
+    target,
+  ).record;
+}
+
+function applyItem(target: SurveyRecord, item: SurveyItem): SurveyRecord {
+  switch (item.op) {
+    case 'upsert':
+      return applyChange(target, item.baseRecord, item.record);
+    case 'seal':
+      // The other device's seal can omit rooms and photos that the server had already accepted from
+      // this one. Laying `target` over the finalised survey adds those, and changes no value.
+      return applyChange(copyIdentity(item.record, target), createSurveyRecord(target), target);
+    case 'delete':
+      return target;
+  }
 }
 
 function buildNotice(survey: Survey, newest: Survey): DraftNotice {
@@ -67,16 +81,15 @@ export async function rebaseSurvey(
   }
 
   const entries = filterSurveyEntries(view.entries, surveyId);
-  const changes =
-    survey.status === 'sealed'
-      ? entries.map(entry => entry.item)
-      : [{baseRecord: origin, record: survey}];
   const unchangedCorrection = createCorrection(newest, {
     id: transaction.createId(),
     reason: survey.correctionReason ?? DEFAULT_CORRECTION_REASON,
     startedAt: transaction.now,
   });
-  const correction = changes.reduce(applyChange, unchangedCorrection);
+  const correction =
+    survey.status === 'sealed'
+      ? entries.map(entry => entry.item).reduce(applyItem, unchangedCorrection)
+      : applyChange(unchangedCorrection, origin, survey);
 
   await deleteEntries(transaction, entries);
   if (survey.status === 'draft' || !isDeepEqual(correction, unchangedCorrection)) {

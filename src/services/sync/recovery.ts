@@ -5,6 +5,7 @@ import type {Transaction} from '../storage/store';
 import type {DraftNotice} from '../storage/surveyStates';
 import {deferEntries, failEntry} from './delivery';
 import {withdrawSeal} from './enqueue';
+import {explainRefusal} from './failedItems';
 import {isSealEntry, type SealItem} from './outboxItems';
 import {getPhotoName} from './photoReferences';
 import {rebaseSurvey} from './rebaseSurvey';
@@ -88,5 +89,5 @@ export async function recoverEntry(
       return withdrawSeal(transaction, entry, buildIncompleteNotice(problem));
     }
   }
-  return failEntry(transaction, entry, `${problem.title}.`);
+  return failEntry(transaction, entry, explainRefusal(problem));
 }

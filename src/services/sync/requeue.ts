@@ -83,15 +83,16 @@ async function listLostItems(
   restoredCase: RestoredCase,
 ): Promise<OutboxItem[]> {
   const {held, restored, epochStartRevision} = restoredCase;
+  const sealItems = await listLostSealItems(transaction, held.id);
   if (held.revision <= epochStartRevision) {
-    return [];
+    return sealItems;
   }
   // A case that has changed since the restore has no known common ancestor with `held`. With no
   // base, the merge deletes nothing and audits each value that it overwrites.
   const baseCopy = restored && restored.revision <= epochStartRevision ? restored : null;
   return [
     ...listLostCaseItems(transaction, restoredCase, baseCopy),
-    ...(await listLostSealItems(transaction, held.id)),
+    ...sealItems,
     ...listLostDraftItems(transaction, restoredCase, baseCopy),
   ];
 }

@@ -53,7 +53,7 @@ export async function createSyncEngine(
   const unsubscribers: (() => void)[] = [];
   const scheduler = createScheduler({
     onEditsPaused: () => startRun(runner.exchangeChanges),
-    onTimer: () => startRun(runAllStages),
+    onTimer: () => startRun(runner.runAllStages),
   });
   let isStopped = false;
   let summary: SyncSummary = {
@@ -77,11 +77,6 @@ export async function createSyncEngine(
       summary = nextSummary;
       emit(summary);
     }
-  }
-
-  async function runAllStages(): Promise<void> {
-    await runner.exchangeChanges();
-    await runner.runMaintenance();
   }
 
   async function handlePull(): Promise<void> {
@@ -136,7 +131,7 @@ export async function createSyncEngine(
   }
 
   function syncNow(): Promise<void> {
-    return startRun(() => store.write('server', clearBackoff).then(runAllStages));
+    return startRun(() => store.write('server', clearBackoff).then(runner.runAllStages));
   }
 
   function handleConnectivity(isOnline: boolean): void {

@@ -12,8 +12,8 @@ import {uploadCasePhotos} from './uploadPhotos';
 export interface SyncRunner {
   /** Pulls, then sends records, then photos and seals. Rejects if the run could not finish. */
   exchangeChanges(): Promise<void>;
-  /** Updates the property register and frees storage. */
-  runMaintenance(): Promise<void>;
+  /** Exchanges changes, then updates the property register and frees storage. */
+  runAllStages(): Promise<void>;
 }
 
 /**
@@ -74,10 +74,17 @@ export function createSyncRunner(
     }
   }
 
-  const runMaintenance = coalesceCalls(async () => {
-    await cleanUpStorage(context);
-    await repeatWhileTrue(() => pullPropertyPage(context));
-  });
+  const pullRegister = coalesceCalls(() => repeatWhileTrue(() => pullPropertyPage(context)));
 
-  return {exchangeChanges, runMaintenance};
+  async function runAllStages(): Promise<void> {
+    try {
+      await exchangeChanges();
+      await pullRegister();
+    } finally {
+      // Space is freed offline too, and after a run that failed for the lack of it.
+      await cleanUpStorage(context);
+    }
+  }
+
+  return {exchangeChanges, runAllStages};
 }

@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import {uploadPhoto} from '../api/endpoints/photos.api';
+import type {Problem} from '../api/types';
 import {
   deleteEntries,
   listCaseEntries,
@@ -9,23 +10,23 @@ import {
 import {findPhotoBytes, setPhotoState} from '../storage/photos';
 import {findSurvey, loadCaseView} from './caseView';
 import {failEntry, resolveSendError} from './delivery';
+import {explainRefusal} from './failedItems';
 import {collectPhotoReferences, getPhotoName} from './photoReferences';
 import {refreshCase} from './refreshCase';
 import {selectUploads} from './selectEntries';
 import type {SyncContext} from './syncContext';
 
 const CONCURRENT_UPLOAD_COUNT = 3;
-const DAMAGED_PHOTO_MESSAGE = 'The copy on this device is damaged';
 
 type UploadEntry = OutboxEntry<PhotoUploadItem>;
 
-function failUpload({store}: SyncContext, entry: UploadEntry, cause: string): Promise<void> {
+function failUpload({store}: SyncContext, entry: UploadEntry, problem: Problem): Promise<void> {
   return store.write('server', async transaction => {
     const view = await loadCaseView(transaction, entry.caseId);
     const reference = view && collectPhotoReferences(view).get(entry.item.entityId);
     if (reference) {
       const photoName = getPhotoName(reference.photo, findSurvey(view, reference.surveyId));
-      await failEntry(transaction, entry, `${photoName}. ${cause}.`);
+      await failEntry(transaction, entry, `${photoName}. ${explainRefusal(problem)}`);
     }
   });
 }
@@ -35,18 +36,15 @@ async function sendUpload(context: SyncContext, entry: UploadEntry): Promise<voi
   const {caseId, item} = entry;
   const bytes = await store.read(reader => findPhotoBytes(reader, item.entityId, 'original'));
   if (!bytes) {
-    return failUpload(context, entry, DAMAGED_PHOTO_MESSAGE);
+    // Its draft was discarded while the upload was waiting for its turn.
+    return;
   }
   try {
     await uploadPhoto(api, {...item, id: item.entityId, caseId, bytes});
   } catch (error) {
     const problem = await resolveSendError(context, [entry], error);
     if (problem) {
-      await failUpload(
-        context,
-        entry,
-        problem.code === 'photo_hash_mismatch' ? DAMAGED_PHOTO_MESSAGE : problem.title,
-      );
+      await failUpload(context, entry, problem);
     }
     return;
   }
