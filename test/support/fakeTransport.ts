@@ -1,3 +1,10 @@
+import type {Problem, PushRequest} from '../../src/services/api/types';
+import {ProblemError, type ProblemCode} from './inMemoryServer/state';
+
+export const PULL = 'GET /sync/pull';
+export const PUSH = 'POST /sync/push';
+export const UPLOAD = 'PUT /photos';
+
 export type SendRequest = (request: Request) => Promise<Response>;
 
 type Interceptor = (request: Request, forward: SendRequest) => Promise<Response>;
@@ -53,6 +60,18 @@ export function createFakeTransport(sendToServer: SendRequest) {
     /** Handles one request. Several interceptors of a route take its requests in turn. */
     interceptNext(route: string, intercept: Interceptor): void {
       interceptors.push({route, intercept});
+    },
+
+    refuseNextRequest(route: string, code: ProblemCode, extensions?: Partial<Problem>): void {
+      transport.interceptNext(route, async () => new ProblemError(code, extensions).toResponse());
+    },
+
+    /** Refuses the next push, and names its first item as the cause. */
+    refuseNextItem(code: ProblemCode): void {
+      transport.interceptNext(PUSH, async request => {
+        const {items}: PushRequest = await request.json();
+        return new ProblemError(code, {itemId: items[0]?.id}).toResponse();
+      });
     },
 
     /** The server handles the request, and the device sees a network error. */

@@ -1,7 +1,10 @@
+import type {SessionState} from '../../src/services/session';
 import {createInMemoryServer} from './inMemoryServer';
 import {createTestOrganisation, type TestUser} from './organisation';
 import {createTestDevice, requireValue, type TestDevice} from './testDevice';
 import type {TestServer} from './fakeServices';
+
+export const DAY_MS = 86_400_000;
 
 const devices: TestDevice[] = [];
 
@@ -43,6 +46,10 @@ export function waitUntilIdle({session}: TestDevice): Promise<void> {
   });
 }
 
+export function waitForStateChange({manager}: TestDevice): Promise<SessionState> {
+  return new Promise(resolve => manager.subscribe(resolve));
+}
+
 /** Advances the device's clock and the timers, and waits for any sync that this starts. */
 export function advanceTime(device: TestDevice, durationMs: number): Promise<void> {
   device.clock.advanceTime(durationMs);
@@ -80,7 +87,6 @@ export async function createTestBedWithDraft({photoCount = 0} = {}) {
 
 export async function createTestBedWithSealedSurvey({photoCount = 0} = {}) {
   const testBed = await createTestBedWithDraft({photoCount});
-  await testBed.device.session.surveys.finaliseSurvey(testBed.surveyId);
-  await testBed.device.sync();
+  await testBed.device.sealSurvey(testBed.surveyId);
   return testBed;
 }

@@ -68,6 +68,16 @@ export function createTestDevice(server: TestServer) {
     createCase: (fields?: Partial<CaseRecord>): Promise<string> =>
       device.session.cases.createCase(buildCaseRecord(fields)),
 
+    async pushCaseEdit(caseId: string, fields: Partial<CaseRecord>): Promise<void> {
+      await device.session.cases.editCase(caseId, record => ({...record, ...fields}));
+      await device.sync();
+    },
+
+    async sealSurvey(surveyId: string): Promise<void> {
+      await device.session.surveys.finaliseSurvey(surveyId);
+      await device.sync();
+    },
+
     /** Adds a reading with a new photo. */
     async addPhoto(surveyId: string, bytes?: Uint8Array): Promise<Photo> {
       const {photos} = await device.session.surveys.attachPhoto(

@@ -1,9 +1,7 @@
 import {createObservation, createRoom, removeRoom} from '@dewmark/domain';
 import {addRoom, setReasons} from '../../support/builders';
-import {ProblemError} from '../../support/inMemoryServer';
+import {PUSH, UPLOAD} from '../../support/fakeTransport';
 import {createTestBed, createTestBedWithDraft} from '../../support/testBed';
-
-const PUSH = 'POST /sync/push';
 
 test('counts a new case with its survey and two photos as 1 record and 2 photos', async () => {
   const {device} = await createTestBed();
@@ -77,7 +75,7 @@ test('keeps a room deleted when a pull arrives before the push', async () => {
   await leadDevice.session.surveys.editSurvey(surveyId, addRoom('Kitchen'));
   await leadDevice.sync();
 
-  device.transport.interceptNext(PUSH, async () => new ProblemError('internal_error').toResponse());
+  device.transport.refuseNextRequest(PUSH, 'internal_error');
   await device.sync();
 
   expect((await device.getSurvey(surveyId)).record.rooms).toMatchObject([{name: 'Kitchen'}]);
@@ -145,7 +143,7 @@ test('splits the items of one case into pushes of at most 5 MB', async () => {
 test('sends an emergency while a photo upload is still in flight', async () => {
   const {device, caseId, surveyId, getServerCase} = await createTestBedWithDraft();
   await device.addPhoto(surveyId);
-  const heldUpload = device.transport.holdNextRequest('PUT /photos');
+  const heldUpload = device.transport.holdNextRequest(UPLOAD);
   void device.sync();
   await heldUpload;
 
@@ -165,7 +163,7 @@ test('sends one case when the server fails on another', async () => {
   const {device} = await createTestBed();
   const firstCaseId = await device.createCase();
   const secondCaseId = await device.createCase();
-  device.transport.interceptNext(PUSH, async () => new ProblemError('internal_error').toResponse());
+  device.transport.refuseNextRequest(PUSH, 'internal_error');
 
   await device.sync();
 

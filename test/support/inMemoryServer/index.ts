@@ -15,8 +15,6 @@ import {pullCases, pullProperties} from './pull';
 import {pushItems} from './push';
 import {getOrganisation, ProblemError, type Tenant} from './state';
 
-export {ProblemError, type ProblemCode} from './state';
-
 const STALE_CHAIN_HEAD = 'stale';
 const TRAILING_ID_PATTERN = /[\da-f-]{36}$/;
 
