@@ -12,6 +12,10 @@ export function isWeekday(date: string): boolean {
   return !isWeekend(parseCalendarDate(date).getUTCDay());
 }
 
+export function isWorkingDay(date: string, bankHolidays: readonly string[]): boolean {
+  return isWeekday(date) && !bankHolidays.includes(date);
+}
+
 /** Day 1 is the first working day after `startDate`. */
 export function addWorkingDays(
   startDate: string,
@@ -22,7 +26,7 @@ export function addWorkingDays(
   let remainingDayCount = dayCount;
   while (remainingDayCount > 0) {
     date = addCalendarDays(date, 1);
-    if (isWeekday(date) && !bankHolidays.includes(date)) {
+    if (isWorkingDay(date, bankHolidays)) {
       remainingDayCount -= 1;
     }
   }

@@ -12,6 +12,7 @@ export * from './Icon';
 export * from './IconButton';
 export * from './IconCircle';
 export * from './ListRow';
+export * from './MilestoneBadge';
 export * from './modalOrientations';
 export * from './SkeletonCards';
 export * from './Toast';

@@ -1,0 +1,2 @@
+export {CasePinCard} from './components/CasePinCard';
+export {MapScreen} from './screens/MapScreen';

@@ -1,0 +1,71 @@
+import {formatCount} from '@dewmark/domain';
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {ScrollContent, TabHeader, TabScreen} from '../../../shared/components/layout';
+import {useMapSize} from '../../../shared/components/map';
+import {Banner, LoadErrorState, SkeletonCards} from '../../../shared/components/ui';
+import {useLayoutSize} from '../../../shared/hooks';
+import {SPACING} from '../../../theme';
+import {useSyncSummary} from '../../sync';
+import {CaseMap} from '../components/CaseMap';
+import {MapCaseList} from '../components/MapCaseList';
+import {MapLegend} from '../components/MapLegend';
+import {useOpenCases} from '../hooks/useOpenCases';
+
+const LIST_PANE_WIDTH = 380;
+
+export function MapScreen() {
+  const navigation = useNavigation();
+  const isOnline = useSyncSummary(summary => summary.isOnline);
+  const isListBesideMap = useLayoutSize() === 'wide' && isOnline;
+  const {data, isPending, isError, refetch} = useOpenCases();
+  const {size, onLayout} = useMapSize();
+  const openCase = (caseId: string) => navigation.navigate('CaseDetail', {caseId});
+
+  return (
+    <TabScreen>
+      <TabHeader
+        title="Map"
+        subtitle={data ? formatCount(data.cases.length, 'open case') : 'Open cases'}
+      />
+      <View style={[styles.fill, isListBesideMap && styles.panes]}>
+        {isOnline ? (
+          <View style={styles.mapPane}>
+            <MapLegend />
+            <View testID="mapArea" style={styles.fill} onLayout={onLayout}>
+              {data && size && (
+                <CaseMap cases={data.pinnedCases} size={size} onOpenCase={openCase} />
+              )}
+            </View>
+          </View>
+        ) : (
+          <View style={styles.offlineNotice}>
+            <Banner
+              tone="info"
+              icon="cloud-offline"
+              title="Map unavailable offline"
+              message="Open a case to see its pin."
+            />
+          </View>
+        )}
+        <View style={isListBesideMap ? styles.listPane : styles.fill}>
+          {isPending && (
+            <ScrollContent>
+              <SkeletonCards />
+            </ScrollContent>
+          )}
+          {isError && <LoadErrorState title="Cases could not be loaded" onRetry={refetch} />}
+          {data && <MapCaseList cases={data.cases} onOpenCase={openCase} />}
+        </View>
+      </View>
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  panes: {flexDirection: 'row-reverse'},
+  mapPane: {flex: 1.7},
+  listPane: {width: LIST_PANE_WIDTH},
+  offlineNotice: {paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg},
+});

@@ -1,0 +1,2 @@
+export {connectReminders} from './connectReminders';
+export {useReminders} from './useReminders';
