@@ -117,11 +117,11 @@ export function addReadingWithPhoto(record: SurveyRecord, photo: Photo): SurveyR
   };
 }
 
-/** Returns an edit that adds a room whose id is its name. */
+/** Returns an edit that adds a room. */
 export function addRoom(name: string) {
   return (record: SurveyRecord): SurveyRecord => ({
     ...record,
-    rooms: [...record.rooms, createRoom({id: name, name})],
+    rooms: [...record.rooms, createRoom({id: randomUUID(), name})],
   });
 }
 

@@ -19,6 +19,8 @@ const SQL_SCRIPT = `
     .then(() => client.query(process.argv[2]))
     .finally(() => client.end());`;
 
+export const SERVER_START_TIMEOUT_MS = 120_000;
+
 export interface RealServer {
   baseUrl: string;
   databaseUrl: string;
