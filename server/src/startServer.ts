@@ -6,6 +6,8 @@ import {createContext, type Dependencies} from './dependencies';
 import {startWorker} from './jobs/worker';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
+/** Longer than the idle timeout of proxies and clients, so none reuses a closing connection. */
+export const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 
 /**
  * Serves the API and runs jobs on a migrated database. On SIGINT or SIGTERM, requests and jobs in
@@ -16,7 +18,10 @@ export async function startServer(
   host: string,
   port: number,
 ): Promise<string> {
-  const server = createServer(createApp(dependencies)).listen(port, host);
+  const server = createServer(
+    {keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS},
+    createApp(dependencies),
+  ).listen(port, host);
   await once(server, 'listening');
   const worker = await startWorker(createContext(dependencies));
 

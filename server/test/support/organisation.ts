@@ -1,0 +1,62 @@
+import {randomUUID} from 'node:crypto';
+import type {Role} from '@dewmark/domain';
+import {findAccount} from '../../src/modules/auth/queries';
+import {startSession} from '../../src/modules/auth/sessions';
+import {createOrganisation} from '../../src/modules/organisations/service';
+import {insertUser} from '../../src/modules/users/queries';
+import type {User} from '../../src/modules/users/schemas';
+import {type Client, createClient} from './client';
+import type {TestServer} from './server';
+
+export const PASSWORD = 'correct-horse-battery';
+
+/** A user with an API client that is signed in, whatever the server's clock is set to. */
+export type TestUser = User & Client;
+
+function createTestUser(server: TestServer, user: User): TestUser {
+  const tokensByTime = new Map<string, Promise<string>>();
+
+  function getAccessToken(): Promise<string> {
+    const now = server.context.getCurrentTime();
+    const token =
+      tokensByTime.get(now) ??
+      startSession(server.context, user, 'Test tablet').then(result => result.accessToken);
+    tokensByTime.set(now, token);
+    return token;
+  }
+
+  return {...user, ...createClient(server, getAccessToken)};
+}
+
+/** Creates an organisation with four users, who share one password hash to save time. */
+export async function createTestOrganisation(server: TestServer) {
+  const {context} = server;
+  const {id: orgId, orgCode} = await createOrganisation(context, {
+    name: 'Test Homes',
+    orgCode: randomUUID(),
+    admin: {displayName: 'Alex Morgan', username: 'admin', password: PASSWORD},
+    signupCode: context.signupCode ?? undefined,
+  });
+  const {passwordHash, ...admin} = (await findAccount(context.database, orgCode, 'admin'))!;
+
+  async function addUser(username: string, displayName: string, role: Role): Promise<TestUser> {
+    const row = {orgId, id: randomUUID(), username, displayName, role, passwordHash};
+    return createTestUser(server, (await insertUser(context.database, row))!);
+  }
+
+  return {
+    orgId,
+    orgCode,
+    admin: createTestUser(server, admin),
+    lead: await addUser('lead', 'Lee Carter', 'lead'),
+    surveyor: await addUser('surveyor', 'Sam Patel', 'surveyor'),
+    secondSurveyor: await addUser('surveyor2', 'Robin Clarke', 'surveyor'),
+  };
+}
+
+/** Creates an organisation with one case, assigned to `surveyor`. */
+export async function createAssignedCase(server: TestServer) {
+  const organisation = await createTestOrganisation(server);
+  const caseCopy = await organisation.lead.createCase({assigneeId: organisation.surveyor.id});
+  return {...organisation, caseCopy, caseId: caseCopy.id};
+}
