@@ -4,6 +4,7 @@ import {
   convertToLondonDate,
   formatCount,
   formatShortDate,
+  HOUR_MS,
   isWorkingDay,
   MILESTONE_LABELS,
   type Milestone,
@@ -11,7 +12,6 @@ import {
 import type {Reminder, ScheduledReminder} from '../../services/platform';
 
 const EMERGENCY_NOTICE_HOURS = [12, 2];
-const HOUR_MS = 3_600_000;
 const REMINDER_TIME = '09:00';
 
 /** A reminder can show on the lock screen, so it names no address, tenant or hazard. */

@@ -1,11 +1,8 @@
-import {formatCount} from '@dewmark/domain';
+import {DAY_MS, formatCount, HOUR_MS, MINUTE_MS} from '@dewmark/domain';
 import type {SyncSummary} from '../../services/session';
 import type {IconName} from '../../shared/components/ui';
 import type {Tone} from '../../theme';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 /** Smaller offsets are within the error of a measurement over a slow link. */
 const MIN_REPORTED_CLOCK_OFFSET_MS = 5 * MINUTE_MS;
 

@@ -1,7 +1,6 @@
+import {DAY_MS} from '@dewmark/domain';
 import {fireEvent, screen} from '@testing-library/react-native';
 import {createSignedInApp, createTestApp, pressButton} from '../../support/ui/renderApp';
-
-const DAY_MS = 24 * 3_600_000;
 
 async function submitSignIn({
   orgCode,

@@ -1,0 +1,47 @@
+import {test} from '../../support/fixtures';
+import {getSeededAccount} from '../../support/seededAccounts';
+
+test('sign-in', async ({device, organisation, page, saveScreenshot}) => {
+  await page.getByRole('button', {name: 'Sign in', exact: true}).waitFor();
+  await saveScreenshot('sign-in');
+
+  await device.submitSignIn({...organisation.surveyor, password: 'wrong-password'});
+  await page.getByText('Sign-in failed').waitFor();
+  await saveScreenshot('sign-in-failed');
+
+  await device.setOffline(true);
+  await device.submitSignIn(organisation.surveyor);
+  await page.getByText('Connect to sign in for the first time').waitFor();
+  await saveScreenshot('sign-in-offline');
+});
+
+test('map', async ({device, page, saveScreenshot}) => {
+  await device.signIn(getSeededAccount('surveyor'));
+  await device.openTab('Map');
+  const cluster = page.getByRole('button', {name: /^Group of/}).first();
+  await cluster.waitFor();
+  await saveScreenshot('map');
+
+  await cluster.click();
+  await page.getByText(/cases here/).waitFor();
+  await saveScreenshot('map-cluster');
+  await page.getByRole('button', {name: 'Close', exact: true}).click();
+
+  await device.setOffline(true);
+  await page.getByText('Map unavailable offline').waitFor();
+  await saveScreenshot('map-offline');
+});
+
+test('settings', async ({device, page, saveScreenshot}) => {
+  await device.signIn(getSeededAccount('admin'));
+  await device.openTab('Sync');
+  await page.getByText('All synced').last().waitFor();
+  await saveScreenshot('sync');
+
+  await device.openTab('Settings');
+  await saveScreenshot('settings');
+
+  await page.getByRole('button', {name: 'Change password'}).click();
+  await page.getByRole('button', {name: 'Save password'}).click();
+  await saveScreenshot('settings-change-password');
+});
