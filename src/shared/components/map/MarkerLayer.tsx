@@ -28,6 +28,7 @@ export function MarkerLayer({markers, viewport, size, isPressEnabled}: MarkerLay
       isVisible && (
         <View
           key={marker.id}
+          testID={`map-marker-${marker.id}`}
           style={[styles.frame, {left, top, width, height}, !isPressEnabled && styles.inert]}>
           <MarkerContent marker={marker} />
         </View>

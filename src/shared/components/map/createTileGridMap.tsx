@@ -47,11 +47,7 @@ export function createTileGridMap(
     return (
       <MapFrame style={style} onLayout={onLayout}>
         {size && (
-          <View
-            ref={viewRef}
-            testID="map-surface"
-            style={styles.surface}
-            {...(isInteractive && panHandlers)}>
+          <View ref={viewRef} style={styles.surface} {...(isInteractive && panHandlers)}>
             <View aria-hidden style={styles.tileLayer}>
               {listVisibleTiles(viewport, size).map(({key, tile, frame, hasImage}) =>
                 hasImage ? (
