@@ -50,6 +50,40 @@ function buildDatabaseUrl(databaseName: string): string {
   return url.toString();
 }
 
+/** Runs a statement that cannot run while connected to the database that it names. */
+function executeAdminSql(sql: string): Promise<void> {
+  return executeSql(buildDatabaseUrl('postgres'), sql);
+}
+
+function dropDatabase(databaseName: string): Promise<void> {
+  return executeAdminSql(`DROP DATABASE IF EXISTS ${databaseName} WITH (FORCE)`);
+}
+
+/** Backs up the database, runs `task`, and then restores the backup and rotates the epoch. */
+export async function runAndRestoreBackup<Result>(
+  {databaseUrl}: RealServer,
+  task: () => Promise<Result>,
+): Promise<Result> {
+  const name = new URL(databaseUrl).pathname.slice(1);
+  // PostgreSQL copies a database only while nothing is connected to it.
+  await executeAdminSql(`ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
+  await executeAdminSql(
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = '${name}'`,
+  );
+  await executeAdminSql(`CREATE DATABASE ${name}_backup TEMPLATE ${name}`);
+  await executeAdminSql(`ALTER DATABASE ${name} ALLOW_CONNECTIONS true`);
+  try {
+    return await task();
+  } finally {
+    await dropDatabase(name);
+    await executeAdminSql(`ALTER DATABASE ${name}_backup RENAME TO ${name}`);
+    await executeSql(
+      databaseUrl,
+      'UPDATE case_counters SET epoch = gen_random_uuid(), epoch_start_revision = revision',
+    );
+  }
+}
+
 function waitForBaseUrl(serverProcess: ChildProcessWithoutNullStreams): Promise<string> {
   return new Promise((resolve, reject) => {
     let output = '';
@@ -91,10 +125,7 @@ export async function startRealServer({isSeeded = false} = {}): Promise<RealServ
     serverProcess.kill('SIGKILL');
     await exit;
     await rm(photoDirectory, {recursive: true, force: true});
-    await executeSql(
-      buildDatabaseUrl('postgres'),
-      `DROP DATABASE IF EXISTS ${databaseName} WITH (FORCE)`,
-    );
+    await dropDatabase(databaseName);
   }
 
   try {

@@ -59,17 +59,18 @@ export function listPropertySeals(sql: Sql, uprn: string): Promise<ChainEntry[]>
   );
 }
 
-export interface CaseSeal {
-  entry: ChainEntry & {canonicalJson: string};
-  isLost: boolean;
-}
+export type ReadableSeal = ChainEntry & {canonicalJson: string};
 
 /** Returns the seals of a case's own surveys, in chain order. */
-export async function listCaseSeals(sql: Sql, caseId: string): Promise<CaseSeal[]> {
-  const rows = await sql.query<{isLost: number; json: string}>(
-    `SELECT is_lost AS isLost, entry_json AS json FROM held_seals
-     WHERE case_id = ? AND has_content ORDER BY chain_index`,
-    [caseId],
+export function listCaseSeals(
+  sql: Sql,
+  caseId: string,
+  {isLost}: {isLost: boolean},
+): Promise<ReadableSeal[]> {
+  return queryJson(
+    sql,
+    `SELECT entry_json AS json FROM held_seals
+     WHERE case_id = ? AND has_content AND is_lost = ? ORDER BY chain_index`,
+    [caseId, Number(isLost)],
   );
-  return rows.map(row => ({entry: JSON.parse(row.json), isLost: row.isLost === 1}));
 }

@@ -1,7 +1,7 @@
 import {parseSealedDocument} from '@dewmark/domain';
 import type {Case, Survey} from '../api/types';
 import {findCopy, type StoredCopy} from '../storage/caseCopies';
-import {listCaseSeals, type CaseSeal} from '../storage/heldSeals';
+import {listCaseSeals, type ReadableSeal} from '../storage/heldSeals';
 import {listCaseEntries, type OutboxEntry} from '../storage/outbox';
 import type {Reader} from '../storage/store';
 import {applyItems} from './applyItems';
@@ -14,7 +14,7 @@ export interface CaseView {
   entries: OutboxEntry[];
 }
 
-function parseSealedSurvey({entry}: CaseSeal): Survey {
+function parseSealedSurvey(entry: ReadableSeal): Survey {
   const {survey, uprn, version, author, sealedAt} = parseSealedDocument(entry.canonicalJson);
   const {sealHash, prevSealHash} = entry;
   return {
@@ -29,20 +29,13 @@ function parseSealedSurvey({entry}: CaseSeal): Survey {
   };
 }
 
-/** Omits the user's own surveys whose seals a restored server lost: the outbox has those. */
-async function listSealedSurveys(reader: Reader, caseId: string): Promise<Survey[]> {
-  const seals = await listCaseSeals(reader, caseId);
-  return seals.flatMap(seal => {
-    const survey = parseSealedSurvey(seal);
-    return seal.isLost && survey.createdBy.id === reader.user.id ? [] : [survey];
-  });
-}
-
 /** Returns null if the case is not on this device. */
 export async function loadCaseView(reader: Reader, caseId: string): Promise<CaseView | null> {
   const stored = await findCopy(reader, caseId);
   const entries = await listCaseEntries(reader, caseId);
-  const sealedSurveys = await listSealedSurveys(reader, caseId);
+  const sealedSurveys = (await listCaseSeals(reader, caseId, {isLost: false})).map(
+    parseSealedSurvey,
+  );
   const isUnsealed = (draft: Survey) => !sealedSurveys.some(survey => survey.id === draft.id);
   const copy = stored && {
     ...stored.copy,

@@ -10,7 +10,7 @@ import {receiveCase, receiveRestoredCase, recoverMissingCase, removeCase} from '
 import type {SyncContext} from './syncContext';
 
 /** Each page is one transaction, and a keystroke's save waits for it. */
-const CASES_PER_PAGE = 50;
+const DEFAULT_PAGE_SIZE = 25;
 
 async function storePulledCase(
   transaction: Transaction,
@@ -74,13 +74,16 @@ async function storePage(
 }
 
 /** Stores the next page of changed cases. Resolves to whether the server has more. */
-export async function pullCasePage({store, api, services}: SyncContext): Promise<boolean> {
+export async function pullCasePage(
+  {store, api, services}: SyncContext,
+  limit = DEFAULT_PAGE_SIZE,
+): Promise<boolean> {
   const progress = await store.read(getSyncProgress);
   const {recordCount, photoCount} = store.getQueue();
   const requestedAtMs = services.clock.getTimeMs();
   const page = await pullCases(api, {
     since: progress.caseCursor ?? undefined,
-    limit: CASES_PER_PAGE,
+    limit,
     queuedRecordCount: recordCount,
     queuedPhotoCount: photoCount,
   });

@@ -57,7 +57,8 @@ async function recoverMissingPhotos(
   problem: Problem,
 ): Promise<void> {
   const unavailableIds = await markPhotosUnsent(transaction, problem.photoIds ?? []);
-  if (unavailableIds.length > 0) {
+  // A lost seal stays queued, because the device that took the photos may yet send them.
+  if (unavailableIds.length > 0 && !entry.item.lostSeal) {
     return withdrawSeal(transaction, entry, buildMissingPhotosNotice(entry.item, unavailableIds));
   }
   await requestSealAgain(transaction, entry, problem);

@@ -40,18 +40,12 @@ function listLostCaseItems(
   ];
 }
 
-/** Only the author's device seals a survey again, so that the new seal names the same author. */
 async function listLostSealItems(transaction: Transaction, caseId: string): Promise<OutboxItem[]> {
-  const seals = await listCaseSeals(transaction, caseId);
-  return seals
-    .filter(seal => seal.isLost)
-    .map(({entry}) => ({entry, document: parseSealedDocument(entry.canonicalJson)}))
-    .filter(({document}) => document.author.id === transaction.user.id)
-    .map(({entry, document}) => ({
-      ...buildSealItem(transaction.createId(), document.survey),
-      baseRecord: null,
-      lostSeal: entry,
-    }));
+  const lostSeals = await listCaseSeals(transaction, caseId, {isLost: true});
+  return lostSeals.map(lostSeal => {
+    const {survey} = parseSealedDocument(lostSeal.canonicalJson);
+    return {...buildSealItem(transaction.createId(), survey), baseRecord: null, lostSeal};
+  });
 }
 
 function listLostDraftItems(

@@ -9,6 +9,9 @@ import type {SyncContext} from './syncContext';
 import {coalesceCalls, repeatWhileTrue} from './tasks';
 import {uploadCasePhotos} from './uploadPhotos';
 
+/** Small, because queued records wait for this page. */
+const FIRST_PAGE_SIZE = 5;
+
 export interface SyncRunner {
   /** Pulls, then sends records, then photos and seals. Rejects if the run could not finish. */
   exchangeChanges(): Promise<void>;
@@ -28,8 +31,8 @@ export function createSyncRunner(
   const withCopyLock = pLimit(1);
   const listQueuedCaseIds = () => context.store.getQueue().cases.map(({caseId}) => caseId);
 
-  async function pullPage(): Promise<boolean> {
-    const hasMore = await withCopyLock(pullCasePage, context);
+  async function pullPage(limit?: number): Promise<boolean> {
+    const hasMore = await withCopyLock(() => pullCasePage(context, limit));
     await onPagePulled();
     return hasMore;
   }
@@ -38,7 +41,7 @@ export function createSyncRunner(
   const sendRecords = coalesceCalls(async () => {
     // The first page reveals a restored server before anything is pushed to it. A page that only
     // failed to load is requested again after the push.
-    const hasMorePages = await pullPage().catch(error => {
+    const hasMorePages = await pullPage(FIRST_PAGE_SIZE).catch(error => {
       if (error instanceof ApiError && isRunFailure(error)) {
         throw error;
       }

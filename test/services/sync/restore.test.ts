@@ -80,19 +80,32 @@ describe('after the server is restored from an older backup', () => {
     expect((await staleDevice.getCase(caseId)).tenantName).toBe('Ms Begum');
   });
 
-  test('another device reports a lost seal until its author’s device has sealed it again', async () => {
+  test('any device that holds a lost seal returns it', async () => {
+    const {device, surveyId, addLeadDevice, getServerSurvey, restoreBackup} =
+      await createBackedUpDraft();
+    await device.sealSurvey(surveyId);
+    const leadDevice = await addLeadDevice();
+
+    restoreBackup();
+    await leadDevice.sync();
+
+    expect(getServerSurvey().status).toBe('sealed');
+  });
+
+  test('a device without a lost seal’s photos reports a break until they are sent', async () => {
     const {device, server, surveyId, addLeadDevice, restoreBackup} = await createBackedUpDraft();
+    await device.addPhoto(surveyId);
     await device.sealSurvey(surveyId);
     const leadDevice = await addLeadDevice();
     restoreBackup();
     server.clock.advanceTime(1000);
 
     await leadDevice.sync();
-    const resultBeforeReseal = await leadDevice.session.chain.verifyOnDevice(UPRN);
+    const resultWithoutPhotos = await leadDevice.session.chain.verifyOnDevice(UPRN);
     await device.sync();
     await leadDevice.sync();
 
-    expect(resultBeforeReseal.firstBreak).toMatchObject({version: 1, reason: 'entryMissing'});
+    expect(resultWithoutPhotos.firstBreak).toMatchObject({version: 1, reason: 'entryMissing'});
     expect((await leadDevice.session.chain.verifyOnDevice(UPRN)).isIntact).toBe(true);
   });
 });
