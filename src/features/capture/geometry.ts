@@ -1,0 +1,19 @@
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export function clamp(value: number, min: number, max: number): number {
+  return Math.min(Math.max(value, min), max);
+}
+
+/** Returns the largest size of `aspectRatio` (width ÷ height) that fits in `container`. */
+export function fitSize(container: Size, aspectRatio: number): Size {
+  const width = Math.min(container.width, container.height * aspectRatio);
+  return {width, height: width / aspectRatio};
+}

@@ -1,0 +1,34 @@
+import {clamp, type Point, type Size} from './geometry';
+
+export const MAX_ZOOM_SCALE = 5;
+
+/** `x` and `y` are the offset in dp of the image's centre from the container's centre. */
+export interface Zoom extends Point {
+  scale: number;
+}
+
+export const INITIAL_ZOOM: Zoom = {scale: 1, x: 0, y: 0};
+
+/** Points are offsets in dp from the container's centre. */
+export interface ZoomStep {
+  from: Point;
+  to: Point;
+  scale: number;
+}
+
+/** Scales the image and moves what was under `from` to `to`, without exposing a gap at an edge. */
+export function applyZoomStep(
+  zoom: Zoom,
+  {from, to, scale: scaleFactor}: ZoomStep,
+  {image, container}: {image: Size; container: Size},
+): Zoom {
+  const scale = clamp(zoom.scale * scaleFactor, 1, MAX_ZOOM_SCALE);
+  const appliedFactor = scale / zoom.scale;
+  const maxX = Math.max(0, (image.width * scale - container.width) / 2);
+  const maxY = Math.max(0, (image.height * scale - container.height) / 2);
+  return {
+    scale,
+    x: clamp(to.x - (from.x - zoom.x) * appliedFactor, -maxX, maxX),
+    y: clamp(to.y - (from.y - zoom.y) * appliedFactor, -maxY, maxY),
+  };
+}
