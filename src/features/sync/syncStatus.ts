@@ -52,7 +52,7 @@ export function describeSyncStatus(summary: SyncSummary): {
   if (summary.lastError) {
     return {label: 'Sync did not finish', tone: 'warning', icon: 'warning-outline'};
   }
-  if (!summary.hasCompletedPull) {
+  if (summary.lastSuccessAt === null) {
     return {label: 'Downloading cases', tone: 'info', icon: 'cloud-download-outline'};
   }
   return {label: 'All synced', tone: 'success', icon: 'cloud-done-outline'};

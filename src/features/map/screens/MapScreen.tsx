@@ -17,6 +17,7 @@ const LIST_PANE_WIDTH = 380;
 export function MapScreen() {
   const navigation = useNavigation();
   const isOnline = useSyncSummary(summary => summary.isOnline);
+  const hasCompletedPull = useSyncSummary(summary => summary.hasCompletedPull);
   const isListBesideMap = useLayoutSize() === 'wide' && isOnline;
   const {data, isPending, isError, refetch} = useOpenCases();
   const {size, onLayout} = useMapSize();
@@ -33,8 +34,14 @@ export function MapScreen() {
           <View style={styles.mapPane}>
             <MapLegend />
             <View testID="mapArea" style={styles.fill} onLayout={onLayout}>
+              {/* The key fits the map to the cases again once they have all downloaded. */}
               {data && size && (
-                <CaseMap cases={data.pinnedCases} size={size} onOpenCase={openCase} />
+                <CaseMap
+                  key={String(hasCompletedPull)}
+                  cases={data.pinnedCases}
+                  size={size}
+                  onOpenCase={openCase}
+                />
               )}
             </View>
           </View>
