@@ -29,7 +29,8 @@ export function AboutCard() {
         ))}
       </DividedList>
       <AppText variant="caption" color="secondaryText">
-        Crash and performance reports never include survey content.
+        Crash and performance reports never include survey content. Map data © OpenStreetMap
+        contributors (ODbL, openstreetmap.org/copyright), GeoNames (CC BY) and Natural Earth.
       </AppText>
     </Card>
   );
