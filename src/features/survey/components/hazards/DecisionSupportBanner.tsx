@@ -1,0 +1,40 @@
+import {DECISION_SUPPORT_NOTICE} from '@dewmark/domain';
+import {StyleSheet} from 'react-native';
+import {Row} from '../../../../shared/components/layout';
+import {AppText, Icon} from '../../../../shared/components/ui';
+import {useLayoutSize} from '../../../../shared/hooks';
+import {createThemedStyles, RADIUS, SPACING} from '../../../../theme';
+import {PINNED_TEXT_SCALE, PinnedNotice} from '../layout/PinnedNotice';
+
+/** One line high, since it never scrolls out of view. */
+export function DecisionSupportBanner() {
+  const styles = useStyles();
+  const isCompact = useLayoutSize() === 'compact';
+  return (
+    <PinnedNotice edge="top">
+      <Row style={styles.banner}>
+        <Icon name="information-circle" color="info" />
+        <AppText variant="bodyStrong" color="info" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+          {DECISION_SUPPORT_NOTICE.label}
+        </AppText>
+        {!isCompact && (
+          <AppText color="info" maxFontSizeMultiplier={PINNED_TEXT_SCALE} style={styles.detail}>
+            {DECISION_SUPPORT_NOTICE.detail}
+          </AppText>
+        )}
+      </Row>
+    </PinnedNotice>
+  );
+}
+
+const useStyles = createThemedStyles(colors =>
+  StyleSheet.create({
+    banner: {
+      paddingHorizontal: SPACING.lg,
+      paddingVertical: SPACING.sm,
+      borderRadius: RADIUS.control,
+      backgroundColor: colors.infoFill,
+    },
+    detail: {flexShrink: 1},
+  }),
+);

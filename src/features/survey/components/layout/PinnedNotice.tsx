@@ -1,0 +1,14 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {useScreenPadding} from '../../../../shared/hooks';
+import {SPACING} from '../../../../theme';
+
+/** The most that text grows in a part that does not scroll, so that the form keeps enough space. */
+export const PINNED_TEXT_SCALE = 1.3;
+
+/** Holds a banner above or below a step's scrolling content. */
+export function PinnedNotice({edge, children}: {edge: 'top' | 'bottom'; children: ReactNode}) {
+  const paddingHorizontal = useScreenPadding();
+  const paddingBottom = edge === 'bottom' ? SPACING.md : 0;
+  return <View style={{paddingHorizontal, paddingTop: SPACING.md, paddingBottom}}>{children}</View>;
+}

@@ -1,0 +1,64 @@
+import {CHECK_RESULT_LABELS, PROPERTY_CHECK_LABELS, type PropertyCheckId} from '@dewmark/domain';
+import {useState} from 'react';
+import {Row, Stack} from '../../../../shared/components/layout';
+import {Divider, IconButton} from '../../../../shared/components/ui';
+import {findStoredItem} from '../../draft/surveyItems';
+import {useDraft, useItem, useUpdateItem} from '../../hooks/useDraft';
+import {ItemPhotos} from '../fields/ItemPhotos';
+import {NoteField} from '../fields/NoteField';
+import {OptionalChoiceField} from '../fields/OptionalChoiceField';
+import {describePreviousText, PreviousVisit} from '../fields/PreviousVisit';
+
+export function PropertyCheckForm({checkId}: {checkId: PropertyCheckId}) {
+  const check = useItem('propertyCheck', checkId);
+  const updateCheck = useUpdateItem('propertyCheck', checkId);
+  const previous = useDraft(
+    ({previousRecord}) =>
+      previousRecord && findStoredItem(previousRecord, 'propertyCheck', checkId),
+  );
+  const [wasExpanded, setWasExpanded] = useState(false);
+  if (!check) {
+    return null;
+  }
+  const label = PROPERTY_CHECK_LABELS[checkId];
+  const isExpanded =
+    wasExpanded || check.result === 'defective' || check.note !== '' || check.photoIds.length > 0;
+
+  return (
+    <Stack role="group" aria-label={`${label} check`}>
+      <Divider />
+      <Row gap="none">
+        <OptionalChoiceField
+          flex={1}
+          label={label}
+          labels={CHECK_RESULT_LABELS}
+          hint={describePreviousText(previous?.result && CHECK_RESULT_LABELS[previous.result])}
+          value={check.result}
+          onChange={result => updateCheck({result})}
+        />
+        {!isExpanded && (
+          <IconButton
+            icon="create-outline"
+            label={`Add a note or photo: ${label}`}
+            color="brand"
+            onPress={() => setWasExpanded(true)}
+          />
+        )}
+      </Row>
+      {isExpanded && (
+        <>
+          <NoteField
+            label="Note"
+            value={check.note}
+            onFocus={() => setWasExpanded(true)}
+            onChangeText={note => updateCheck({note})}
+          />
+          <ItemPhotos kind="propertyCheck" itemId={checkId} />
+          {previous && previous.photoIds.length > 0 && (
+            <PreviousVisit status={null} note={previous.note} photoIds={previous.photoIds} />
+          )}
+        </>
+      )}
+    </Stack>
+  );
+}

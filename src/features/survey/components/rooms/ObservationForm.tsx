@@ -1,0 +1,63 @@
+import {findPreviousObservation, getSeverityStatus, SEVERITY_LEVELS} from '@dewmark/domain';
+import {SwitchField} from '../../../../shared/components/form';
+import {Card, Divider} from '../../../../shared/components/ui';
+import {removeItem} from '../../draft/surveyEdits';
+import {useDraft, useItem, useUpdateItem} from '../../hooks/useDraft';
+import {DeleteButton} from '../fields/DeleteButton';
+import {ItemPhotos} from '../fields/ItemPhotos';
+import {LocationField} from '../fields/LocationField';
+import {NoteField} from '../fields/NoteField';
+import {describePreviousText, PreviousVisit} from '../fields/PreviousVisit';
+import {ScoreField} from '../fields/ScoreField';
+import {AddReadingButtons} from './AddReadingButtons';
+import {AreaFields} from './AreaFields';
+
+const SEVERITY_OPTIONS = SEVERITY_LEVELS.map((level, score) => ({...level, score}));
+
+export function ObservationForm({roomId, observationId}: {roomId: string; observationId: string}) {
+  const observation = useItem('observation', observationId);
+  const updateObservation = useUpdateItem('observation', observationId);
+  const location = observation?.location ?? '';
+  const previous = useDraft(
+    ({previousRecord}) =>
+      previousRecord && findPreviousObservation(previousRecord, {roomId, location}),
+  );
+  if (!observation) {
+    return null;
+  }
+  const previousStatus = previous && getSeverityStatus(previous.severity);
+  return (
+    <Card
+      title="Observation"
+      accessory={
+        <DeleteButton itemName="Observation" edit={removeItem('observation', observationId)} />
+      }>
+      <LocationField kind="observation" itemId={observationId} roomId={roomId} value={location} />
+      <ScoreField
+        label="Severity"
+        hint={describePreviousText(previousStatus?.label)}
+        options={SEVERITY_OPTIONS}
+        value={observation.severity}
+        onChange={severity => updateObservation({severity})}
+      />
+      <SwitchField
+        label="Mould present"
+        hint={describePreviousText(previous && (previous.mould ? 'Yes' : 'No'))}
+        value={observation.mould}
+        onChange={mould => updateObservation({mould})}
+      />
+      <AreaFields observation={observation} previousAreaM2={previous?.areaM2} />
+      <ItemPhotos kind="observation" itemId={observationId} />
+      {previous && (
+        <PreviousVisit status={previousStatus} note={previous.note} photoIds={previous.photoIds} />
+      )}
+      <NoteField
+        label="Note"
+        value={observation.note}
+        onChangeText={note => updateObservation({note})}
+      />
+      <Divider />
+      <AddReadingButtons roomId={roomId} location={location} />
+    </Card>
+  );
+}

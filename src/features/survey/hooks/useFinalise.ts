@@ -1,0 +1,50 @@
+import {formatCount, type MissingItem} from '@dewmark/domain';
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {useMutation} from '@tanstack/react-query';
+import {useEffect, useState} from 'react';
+import {getUserMessage} from '../../../services/session';
+import {useShowToast} from '../../../shared/components/ui';
+import {useDraft, useDraftEditor} from './useDraft';
+
+/** Finalise appears where Next was, so it ignores the second half of a double tap. */
+const ENABLE_DELAY_MS = 500;
+
+function describeMissingItems([firstItem, ...otherItems]: readonly MissingItem[]): string | null {
+  if (!firstItem) {
+    return null;
+  }
+  return otherItems.length === 0
+    ? `${firstItem.message}.`
+    : `${firstItem.message}, and ${formatCount(otherItems.length, 'more item')} above.`;
+}
+
+export function useFinalise() {
+  const navigation = useNavigation();
+  const showToast = useShowToast();
+  const {finaliseDraft} = useDraftEditor();
+  const surveyId = useDraft(({record}) => record.id);
+  const [isEnabled, setIsEnabled] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsEnabled(true), ENABLE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const {mutate, data, error, isPending} = useMutation({
+    mutationFn: finaliseDraft,
+    onSuccess(missingItems) {
+      if (missingItems.length === 0) {
+        // This also replaces an Undo toast, which can no longer take effect.
+        showToast({message: 'Survey finalised'});
+        navigation.dispatch(StackActions.replace('SurveyReport', {surveyId}));
+      }
+    },
+  });
+
+  return {
+    finaliseSurvey: mutate,
+    isEnabled,
+    isPending,
+    problem: error ? getUserMessage(error) : describeMissingItems(data ?? []),
+  };
+}

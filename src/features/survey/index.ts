@@ -1,0 +1,2 @@
+export {draftSlice} from './draft/draftSlice';
+export {SurveyWizardScreen} from './screens/SurveyWizardScreen';
