@@ -1,0 +1,69 @@
+import {
+  CASE_STATUS_LABELS,
+  convertToLondonDate,
+  formatDate,
+  HAZARD_LABELS,
+  joinLabelParts,
+  splitAddress,
+  type HazardType,
+} from '@dewmark/domain';
+import {StyleSheet} from 'react-native';
+import {SwitchField} from '../../../../shared/components/form';
+import {Row, Stack} from '../../../../shared/components/layout';
+import {AppText, Badge, type IconName} from '../../../../shared/components/ui';
+import {SPACING} from '../../../../theme';
+import type {CaseSectionProps} from '../../hooks/useCaseActions';
+
+const HAZARD_ICONS: Partial<Record<HazardType, IconName>> = {
+  damp: 'water',
+  mould: 'leaf',
+  excessCold: 'snow',
+  airQuality: 'cloud',
+  radon: 'nuclear',
+  excessHeat: 'sunny',
+  electrical: 'flash',
+  fire: 'flame',
+};
+
+export function CaseHeading({input: {caseRecord}, actions}: CaseSectionProps) {
+  const {uprn, address, reportedAt, hazardTypes, vulnerabilities, emergency, status} = caseRecord;
+  const {firstLine, locality} = splitAddress(address);
+  const reportDate = formatDate(convertToLondonDate(reportedAt));
+  return (
+    <Stack gap="none">
+      <Row wrap gap="none" justify="space-between">
+        <AppText role="heading" variant="title" style={styles.title}>
+          {firstLine}
+        </AppText>
+        <SwitchField
+          label="Emergency"
+          tone="danger"
+          value={emergency}
+          onChange={isOn => actions.openEventForm(isOn ? 'emergencyRaised' : 'emergencyCleared')}
+        />
+      </Row>
+      <AppText selectable variant="caption" color="secondaryText">
+        {joinLabelParts(locality, `UPRN ${uprn}`, `Reported ${reportDate}`)}
+      </AppText>
+      <Row wrap style={styles.badges}>
+        <Badge label={CASE_STATUS_LABELS[status]} />
+        {hazardTypes.map(type => (
+          <Badge
+            key={type}
+            label={HAZARD_LABELS[type]}
+            tone="brand"
+            icon={HAZARD_ICONS[type] ?? 'warning'}
+          />
+        ))}
+        {vulnerabilities.length > 0 && (
+          <Badge label="Vulnerable occupant" tone="info" icon="people" />
+        )}
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: {flexShrink: 1, marginRight: SPACING.sm},
+  badges: {marginTop: SPACING.sm},
+});

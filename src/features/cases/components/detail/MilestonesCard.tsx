@@ -1,0 +1,79 @@
+import {
+  filterEvents,
+  getActiveEvents,
+  getMilestoneCaption,
+  getMilestoneDetailBadge,
+  joinLabelParts,
+  MILESTONE_BASIS_LABELS,
+  MILESTONE_LABELS,
+  MILESTONE_STATE_LABELS,
+  OUTCOME_LABELS,
+  type CaseEventRecord,
+  type Milestone,
+  type MilestoneKind,
+} from '@dewmark/domain';
+import {
+  Badge,
+  Card,
+  DividedList,
+  IconCircle,
+  type IconName,
+} from '../../../../shared/components/ui';
+import type {CaseInput} from '../../../casework';
+import {StatusRow} from './StatusRow';
+
+const MILESTONE_ICONS: Record<MilestoneKind, IconName> = {
+  emergency: 'flash-outline',
+  investigation: 'search-outline',
+  summary: 'mail-outline',
+  safetyWork: 'construct-outline',
+  preventativeAction: 'shield-outline',
+  preventativeStart: 'hammer-outline',
+};
+
+/** Returns the reason for a waiver or the outcome of an investigation, if there is one. */
+function describeResult({id, kind, doneAt}: Milestone, events: CaseEventRecord[]): string | null {
+  const waiver = filterEvents(events, 'milestoneWaived').find(event => event.milestoneId === id);
+  if (waiver) {
+    return `Waived: ${waiver.reason}`;
+  }
+  const investigation = filterEvents(events, 'investigationCompleted').find(
+    event => kind === 'investigation' && event.occurredAt === doneAt,
+  );
+  return investigation ? OUTCOME_LABELS[investigation.outcome] : null;
+}
+
+function MilestoneRow({milestone, input}: {milestone: Milestone; input: CaseInput}) {
+  const {kind, basis, doneAt} = milestone;
+  const {text, tone, state} = getMilestoneDetailBadge(milestone, input.now, input.bankHolidays);
+  return (
+    <StatusRow
+      title={MILESTONE_LABELS[kind]}
+      groupLabel={`${MILESTONE_LABELS[kind]}: ${MILESTONE_STATE_LABELS[state]}`}
+      caption={joinLabelParts(
+        getMilestoneCaption(milestone),
+        MILESTONE_BASIS_LABELS[basis],
+        describeResult(milestone, getActiveEvents(input.events)),
+      )}
+      leading={
+        <IconCircle
+          icon={doneAt === null ? MILESTONE_ICONS[kind] : 'checkmark'}
+          tone={state === 'pending' ? 'neutral' : tone}
+        />
+      }
+      badge={<Badge label={text} tone={tone} />}
+    />
+  );
+}
+
+export function MilestonesCard({input}: {input: CaseInput}) {
+  return (
+    <Card title="Milestones">
+      <DividedList>
+        {input.caseRecord.milestones.map(milestone => (
+          <MilestoneRow key={milestone.id} milestone={milestone} input={input} />
+        ))}
+      </DividedList>
+    </Card>
+  );
+}

@@ -1,0 +1,41 @@
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {Row, Stack} from '../../../../shared/components/layout';
+import {AppText} from '../../../../shared/components/ui';
+import {SPACING, TOUCH_TARGET_SIZE} from '../../../../theme';
+
+const MAX_LINE_COUNT = 4;
+
+interface StatusRowProps {
+  title: string;
+  caption: string;
+  groupLabel?: string;
+  leading?: ReactNode;
+  badge: ReactNode;
+}
+
+/** Unlike `ListRow`, the caption runs under the badge, and a wide badge wraps under the title. */
+export function StatusRow({title, caption, groupLabel, leading, badge}: StatusRowProps) {
+  return (
+    <Row gap="md" role="group" aria-label={groupLabel} style={styles.row}>
+      {leading}
+      <Stack gap="none" flex={1}>
+        <Row wrap gap="none" justify="space-between" style={styles.titleRow}>
+          <AppText variant="bodyStrong" numberOfLines={MAX_LINE_COUNT} style={styles.title}>
+            {title}
+          </AppText>
+          {badge}
+        </Row>
+        <AppText variant="caption" color="secondaryText" numberOfLines={MAX_LINE_COUNT}>
+          {caption}
+        </AppText>
+      </Stack>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {minHeight: TOUCH_TARGET_SIZE},
+  titleRow: {marginBottom: 2},
+  title: {flexGrow: 1, flexBasis: '40%', marginRight: SPACING.xs},
+});

@@ -1,0 +1,35 @@
+import {Stack} from '../../../../shared/components/layout';
+import {AppText, Card, DividedList, IconCircle, ListRow} from '../../../../shared/components/ui';
+import {useLastSealedSurvey} from '../../hooks/propertyQueries';
+import type {CaseSectionProps} from '../../hooks/useCaseActions';
+import {SurveyReview} from './SurveyReview';
+import {SurveyRow} from './SurveyRow';
+
+export function SurveysCard({input, actions}: CaseSectionProps) {
+  const {uprn, status, surveys} = input.caseRecord;
+  const lastSealedSurvey = useLastSealedSurvey(uprn);
+  const canStartSurvey = status !== 'closed' && !actions.hasDraft;
+  return (
+    <Card title="Surveys">
+      <DividedList>
+        {surveys.length === 0 && <AppText color="secondaryText">No surveys on this case.</AppText>}
+        {[...surveys].reverse().map(survey => (
+          <Stack key={survey.id} gap="sm">
+            <SurveyRow survey={survey} />
+            {survey.isNewestVersion && (
+              <SurveyReview survey={survey} input={input} actions={actions} />
+            )}
+          </Stack>
+        ))}
+        {canStartSurvey && lastSealedSurvey && (
+          <ListRow
+            title="Start a revisit"
+            subtitle="Keeps the last survey’s rooms and fabric"
+            leading={<IconCircle icon="repeat" tone="brand" />}
+            onPress={() => actions.startRevisit(lastSealedSurvey.id)}
+          />
+        )}
+      </DividedList>
+    </Card>
+  );
+}

@@ -1,0 +1,77 @@
+import {FlashList} from '@shopify/flash-list';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Stack} from '../../../../shared/components/layout';
+import {useContentInsets, useLayoutSize, useSession} from '../../../../shared/hooks';
+import {SPACING} from '../../../../theme';
+import {SyncWarnings} from '../../../sync';
+import type {CaseListState} from '../../hooks/useCaseList';
+import {CaseCard} from './CaseCard';
+import {CaseFilters} from './CaseFilters';
+import {EmptyCaseList} from './EmptyCaseList';
+
+/** FlashList has no column gap, so each cell is padded by half of it. */
+const CELL_PADDING = SPACING.md / 2;
+
+interface CaseListProps {
+  list: CaseListState;
+  selectedCaseId: string | undefined;
+  onOpenCase(caseId: string): void;
+}
+
+export function CaseList({list, selectedCaseId, onOpenCase}: CaseListProps) {
+  const session = useSession();
+  const columnCount = useLayoutSize() === 'medium' ? 2 : 1;
+  const paddingBottom = useContentInsets().bottom + SPACING.lg;
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshCases() {
+    setIsRefreshing(true);
+    await session.sync.syncNow();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <FlashList
+      data={list.rows}
+      keyExtractor={caseRow => caseRow.id}
+      numColumns={columnCount}
+      renderItem={({item}) => (
+        <View style={[styles.cell, styles.rowCell]}>
+          <CaseCard
+            caseRow={item}
+            now={list.now}
+            isSelected={item.id === selectedCaseId}
+            onOpenCase={onOpenCase}
+          />
+        </View>
+      )}
+      ListHeaderComponent={
+        <Stack style={styles.cell}>
+          <SyncWarnings />
+          <CaseFilters list={list} />
+        </Stack>
+      }
+      ListEmptyComponent={
+        <View style={[styles.cell, styles.emptyCell]}>
+          <EmptyCaseList list={list} />
+        </View>
+      }
+      refreshing={isRefreshing}
+      onRefresh={refreshCases}
+      onEndReached={list.loadNextPage}
+      // A new emergency is inserted first, and must not be placed above the visible rows.
+      maintainVisibleContentPosition={{disabled: true}}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{...styles.content, paddingBottom}}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingTop: SPACING.lg, paddingHorizontal: SPACING.lg - CELL_PADDING},
+  cell: {paddingHorizontal: CELL_PADDING},
+  rowCell: {flexGrow: 1, paddingTop: SPACING.md},
+  emptyCell: {minHeight: 340, paddingTop: SPACING.md},
+});
