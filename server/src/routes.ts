@@ -1,6 +1,7 @@
 import type {Route} from './http/defineRoute';
 import {authRoutes} from './modules/auth/routes';
 import {caseRoutes} from './modules/cases/routes';
+import {documentRoutes} from './modules/documents/routes';
 import {eventRoutes} from './modules/events/routes';
 import {healthRoutes} from './modules/health/routes';
 import {organisationRoutes} from './modules/organisations/routes';
@@ -22,4 +23,5 @@ export const ROUTES: Record<string, Route[]> = {
   Photos: photoRoutes,
   Seals: sealRoutes,
   Sync: syncRoutes,
+  Documents: documentRoutes,
 };

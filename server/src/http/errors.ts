@@ -19,6 +19,11 @@ export const ERROR_CATALOGUE = {
   parent_superseded: {status: 409, title: 'This survey already has a newer version'},
   survey_already_sealed: {status: 409, title: 'This survey has already been sealed'},
   photos_missing: {status: 409, title: 'Some photos have not reached the server'},
+  investigation_required: {
+    status: 409,
+    title: 'Record the investigation before writing this letter',
+  },
+  seal_broken: {status: 409, title: 'The survey does not match its seal'},
   payload_too_large: {status: 413, title: 'The request is too large'},
   unsupported_media_type: {status: 415, title: 'The content type is not supported'},
   validation_failed: {status: 422, title: 'Some values are not valid'},

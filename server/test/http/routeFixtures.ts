@@ -26,6 +26,7 @@ export async function createTenant(server: TestServer) {
   /** The value of a path parameter, by the segment before it. */
   const pathValues: Record<string, string> = {
     cases: caseId,
+    letters: 'safetyAdvice',
     photos: photo.id,
     properties: UPRN,
     surveys: surveyId,
@@ -38,6 +39,7 @@ type Tenant = Awaited<ReturnType<typeof createTenant>>;
 
 /** The rest of a valid request, for each operation that names a resource and needs more than a path. */
 export const REQUEST_FIXTURES: Record<string, (tenant: Tenant) => RequestOptions> = {
+  downloadLetter: () => ({query: {isSafeToStay: 'true'}}),
   pushItems: ({caseId}) => ({body: {caseId, items: [buildEventItem()]}}),
   recordCaseEvent: () => ({body: {type: 'contactLogged', occurredAt: VISITED_AT}}),
   updateCase: () => ({body: {tenantName: 'Amina Begum'}}),

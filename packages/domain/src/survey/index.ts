@@ -14,3 +14,4 @@ export * from './presets';
 export * from './reading';
 export * from './room';
 export * from './types';
+export * from './markupPath';

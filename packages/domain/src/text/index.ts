@@ -3,3 +3,4 @@ export * from './formatNumber';
 export * from './formatText';
 export * from './sanitizeText';
 export * from './splitAddress';
+export * from './statements';

@@ -1,3 +1,4 @@
+import {INDEPENDENCE_STATEMENT} from '@dewmark/domain';
 import {AppText, Card, DividedList} from '../../../shared/components/ui';
 import {useServices} from '../../../shared/hooks';
 import {LinkRow} from './LinkRow';
@@ -19,10 +20,7 @@ export function AboutCard() {
   const {config} = useServices();
   return (
     <Card title="About Dewmark" subtitle={`Version ${config.appVersion}`}>
-      <AppText>
-        Dewmark is independent of government and is not a government product. Its legal references
-        are for information only.
-      </AppText>
+      <AppText>{INDEPENDENCE_STATEMENT}</AppText>
       <DividedList>
         {OFFICIAL_SOURCES.map(source => (
           <LinkRow key={source.url} {...source} />
