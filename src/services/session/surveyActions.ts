@@ -10,6 +10,7 @@ import {
   type MissingItem,
   type SurveyRecord,
 } from '@dewmark/domain';
+import type {OutboxItem} from '../api/types';
 import {findLastEntry, saveEntry, type OutboxEntry} from '../storage/outbox';
 import type {Transaction} from '../storage/store';
 import {saveDraftNotice} from '../storage/surveyStates';
@@ -88,18 +89,24 @@ function getOpenRecord(entry: OutboxEntry | undefined): SurveyRecord | null {
     : null;
 }
 
+/** The item that the last edit stored. The next keystroke uses it if it is still in the outbox. */
+export interface EditCache {
+  item?: OutboxItem;
+}
+
 export async function editSurvey(
   transaction: Transaction,
+  cache: EditCache,
   surveyId: string,
   edit: (record: SurveyRecord) => SurveyRecord,
 ): Promise<SurveyRecord> {
-  const lastEntry = await findLastEntry(transaction, surveyId);
+  const lastEntry = await findLastEntry(transaction, surveyId, cache.item);
   const baseRecord = getOpenRecord(lastEntry) ?? (await requireDraft(transaction, surveyId)).record;
   const record = recomputeSurvey(edit(baseRecord));
   if (isDeepEqual(record, baseRecord)) {
     return record;
   }
-  await enqueueEdit(
+  cache.item = await enqueueEdit(
     transaction,
     record.caseId,
     buildSurveyItem(transaction.createId(), baseRecord, record),

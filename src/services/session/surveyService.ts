@@ -10,6 +10,7 @@ import {
   returnToDraft,
   startCorrection,
   startSurvey,
+  type EditCache,
 } from './surveyActions';
 
 /** Everything here works offline. Calls take effect in the order in which they are made. */
@@ -47,6 +48,7 @@ export interface SurveyService {
 
 export function createSurveyService(context: SyncContext): SurveyService {
   const {store} = context;
+  const editCache: EditCache = {};
   return {
     startSurvey: (caseId, previousSurveyId) =>
       store.write('local', transaction => startSurvey(transaction, caseId, previousSurveyId)),
@@ -54,10 +56,10 @@ export function createSurveyService(context: SyncContext): SurveyService {
       store.write('local', transaction => startCorrection(transaction, parentId, reason)),
     getSurvey: surveyId => store.read(reader => loadSurveyDetail(reader, surveyId)),
     editSurvey: (surveyId, edit) =>
-      store.write('local', transaction => editSurvey(transaction, surveyId, edit)),
+      store.write('local', transaction => editSurvey(transaction, editCache, surveyId, edit)),
     attachPhoto: (surveyId, capturedPhoto, attach) =>
       saveCapturedPhoto(context, capturedPhoto, (transaction, photo) =>
-        editSurvey(transaction, surveyId, record =>
+        editSurvey(transaction, editCache, surveyId, record =>
           attach({...record, photos: [...record.photos, photo]}, photo),
         ),
       ),

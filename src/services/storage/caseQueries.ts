@@ -1,7 +1,6 @@
 import {
   convertToLondonDate,
   getDueSoonThreshold,
-  getMilestoneState,
   type CaseStatus,
   type HazardType,
 } from '@dewmark/domain';
@@ -89,18 +88,15 @@ export async function listCaseRows(
   {offset = 0, limit = -1} = {},
 ): Promise<CaseRow[]> {
   const {text, parameters} = buildFilterCondition(reader, filter);
-  const rows = await reader.query<{json: string; syncState: SyncState}>(
-    `SELECT row_json AS json, ${SYNC_STATE_SQL} AS syncState FROM case_index WHERE ${text}
-     ORDER BY sort_key, reported_at DESC, id LIMIT ? OFFSET ?`,
-    [...parameters, limit, offset],
+  const clockStateSql = buildClockStateSql(reader);
+  const rows = await reader.query<{json: string; syncState: SyncState; state: ClockState}>(
+    `SELECT row_json AS json, ${SYNC_STATE_SQL} AS syncState, ${clockStateSql.text} AS state
+     FROM case_index WHERE ${text} ORDER BY sort_key, reported_at DESC, id LIMIT ? OFFSET ?`,
+    [...clockStateSql.parameters, ...parameters, limit, offset],
   );
-  return rows.map(({json, syncState}) => {
+  return rows.map(({json, syncState, state}) => {
     const row: IndexedCase = JSON.parse(json);
-    const nextMilestone = row.nextMilestone && {
-      ...row.nextMilestone,
-      state: getMilestoneState(row.nextMilestone, reader.now, reader.organisation.bankHolidays),
-    };
-    return {...row, nextMilestone, syncState};
+    return {...row, nextMilestone: row.nextMilestone && {...row.nextMilestone, state}, syncState};
   });
 }
 

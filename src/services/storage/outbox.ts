@@ -39,18 +39,24 @@ export interface OutboxEntry<Item extends QueuedItem = QueuedItem> extends Deliv
   item: Item;
 }
 
+/** An item id always denotes the same content, so `knownItem` is not read and parsed again. */
 async function selectEntries(
   sql: Sql,
   condition: string,
   parameter: SqlValue,
+  knownItem?: QueuedItem,
 ): Promise<OutboxEntry[]> {
-  const rows = await sql.query<Omit<OutboxEntry, 'item'> & {itemJson: string}>(
+  const rows = await sql.query<Omit<OutboxEntry, 'item'> & {itemJson: string | null}>(
     `SELECT sequence, case_id AS caseId, state, attempt_count AS attemptCount,
-       next_try_at_ms AS nextTryAtMs, last_error AS lastError, item_json AS itemJson
+       next_try_at_ms AS nextTryAtMs, last_error AS lastError,
+       iif(id = ?, NULL, item_json) AS itemJson
      FROM outbox WHERE ${condition} ORDER BY sequence`,
-    [parameter],
+    [knownItem?.id ?? null, parameter],
   );
-  return rows.map(({itemJson, ...entry}) => ({...entry, item: JSON.parse(itemJson)}));
+  return rows.map(({itemJson, ...entry}) => ({
+    ...entry,
+    item: itemJson ? JSON.parse(itemJson) : knownItem,
+  }));
 }
 
 export function listCaseEntries(sql: Sql, caseId: string): Promise<OutboxEntry[]> {
@@ -61,9 +67,13 @@ export function listEntityEntries(sql: Sql, entityId: string): Promise<OutboxEnt
   return selectEntries(sql, 'entity_id = ?', entityId);
 }
 
-export async function findLastEntry(sql: Sql, entityId: string): Promise<OutboxEntry | undefined> {
+export async function findLastEntry(
+  sql: Sql,
+  entityId: string,
+  knownItem?: QueuedItem,
+): Promise<OutboxEntry | undefined> {
   const condition = 'sequence = (SELECT max(sequence) FROM outbox WHERE entity_id = ?)';
-  return (await selectEntries(sql, condition, entityId))[0];
+  return (await selectEntries(sql, condition, entityId, knownItem))[0];
 }
 
 export async function findEntry(sql: Sql, itemId: string): Promise<OutboxEntry | undefined> {

@@ -70,7 +70,8 @@ export async function failEntry(
   const latestItem = successors.at(-1)?.item;
   if (entry.item.op === 'upsert' && latestItem) {
     await deleteEntries(transaction, successors);
-    return replaceEntry(transaction, entry, latestItem);
+    await replaceEntry(transaction, entry, latestItem);
+    return;
   }
   await updateEntries(transaction, [entry], ({attemptCount}) => ({
     state: 'failed',

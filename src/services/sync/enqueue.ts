@@ -20,26 +20,32 @@ import {
 import {refreshCase} from './refreshCase';
 
 /** Replaces an upsert with a later `item` for the same record, and keeps its `baseRecord`. */
-export function replaceEntry(
+export async function replaceEntry(
   transaction: Transaction,
   entry: OutboxEntry,
   item: QueuedItem,
-): Promise<void> {
+): Promise<OutboxItem> {
   const {baseRecord} = entry.item as OutboxItem;
-  return saveEntry(transaction, entry, {...item, baseRecord} as OutboxItem);
+  const replacement = {...item, id: transaction.createId(), baseRecord} as OutboxItem;
+  await saveEntry(transaction, entry, replacement);
+  return replacement;
 }
 
-/** Queues an edit in place of the record's `lastEntry` if that is open or failed, or else after it. */
-export function enqueueEdit(
+/**
+ * Queues an edit in place of the record's `lastEntry` if that is open or failed, or else after it.
+ * Resolves to the item as stored.
+ */
+export async function enqueueEdit(
   transaction: Transaction,
   caseId: string,
   item: CaseItem | SurveyUpsertItem,
   lastEntry: OutboxEntry | undefined,
-): Promise<void> {
-  const isReplaceable = lastEntry?.state === 'open' || lastEntry?.state === 'failed';
-  return isReplaceable
-    ? replaceEntry(transaction, lastEntry, item)
-    : saveEntry(transaction, {caseId}, item);
+): Promise<OutboxItem> {
+  if (lastEntry?.state === 'open' || lastEntry?.state === 'failed') {
+    return replaceEntry(transaction, lastEntry, item);
+  }
+  await saveEntry(transaction, {caseId}, item);
+  return item;
 }
 
 export async function enqueueNewDraft(

@@ -65,6 +65,19 @@ test.each([/INTO outbox/, /COMMIT/])(
   },
 );
 
+test('does not carry a change that failed to save into the next edit', async () => {
+  const {device, surveyId} = await createTestBedWithDraft();
+  const {editSurvey} = device.session.surveys;
+  await editSurvey(surveyId, addRoom('Hall'));
+  device.disk.failingStatementPattern = /COMMIT/;
+  await Promise.allSettled([editSurvey(surveyId, addRoom('Unsaved'))]);
+  device.disk.failingStatementPattern = null;
+
+  const {rooms} = await editSurvey(surveyId, addRoom('Kitchen'));
+
+  expect(rooms.map(room => room.name)).toEqual(['Bedroom', 'Hall', 'Kitchen']);
+});
+
 test('shows nothing of a discarded draft in the next one', async () => {
   const {device, surveyId} = await createTestBedWithDraft({photoCount: 1});
   await device.session.surveys.saveStep(surveyId, 'fabric');
