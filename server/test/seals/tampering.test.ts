@@ -108,6 +108,16 @@ test('still pulls the other versions when one ciphertext is damaged', async () =
   expect((await surveyor.pull()).cases).toMatchObject([{surveys: [{version: 1}, {version: 3}]}]);
 });
 
+test('does not seal a survey again over its damaged ciphertext', async () => {
+  const {surveyor, caseId, entries} = await createChain();
+  await updateSeal(entries[0], {encryptedCanonicalJson: Buffer.from('damaged')});
+  const survey = buildFinalisedSurvey(caseId, {id: entries[0].surveyId});
+
+  const response = await surveyor.pushSeal(survey, entries[2].sealHash);
+
+  expect(response.body.code).toBe('survey_already_sealed');
+});
+
 test('reports a photo replaced using the data key at the version that added it', async () => {
   const {orgId, secondPhotoKey, verifyChain} = await createChain();
   const storage = await createEncryptedStorage(server.context, orgId);

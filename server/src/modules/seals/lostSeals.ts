@@ -15,7 +15,7 @@ import {ApiError} from '../../http/errors';
 import {appendAuditEvent} from '../audit/service';
 import type {CaseChange} from '../cases/caseChange';
 import type {Case} from '../cases/schemas';
-import {findSurvey} from '../surveys/surveyList';
+import {findSurvey, isSurveySealed} from '../surveys/surveyList';
 import {buildLostSealInsert, selectLostSeals} from './queries';
 import {assertParentIsNewest, assertPhotosStored} from './sealChecks';
 import {appendSeal} from './sealSurvey';
@@ -96,9 +96,9 @@ export async function restoreLostSeal(
   entry: ChainEntry,
 ): Promise<Case> {
   const document = verifyLostSeal(change, caseCopy, surveyId, entry);
-  const survey = findSurvey(caseCopy, surveyId);
-  if (survey?.status === 'sealed') {
-    if (!isDeepEqual(extractSurveyRecord(survey), document.survey)) {
+  if (isSurveySealed(caseCopy, surveyId)) {
+    const survey = findSurvey(caseCopy, surveyId);
+    if (!survey || !isDeepEqual(extractSurveyRecord(survey), document.survey)) {
       throw new ApiError('survey_already_sealed');
     }
     return recordReplacement(change, caseCopy, document, entry);

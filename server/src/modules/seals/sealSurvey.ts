@@ -16,7 +16,7 @@ import {appendAuditEvent, auditFieldChanges} from '../audit/service';
 import type {CaseChange} from '../cases/caseChange';
 import type {Case} from '../cases/schemas';
 import type {SurveyEdit} from '../surveys/service';
-import {findSurvey, putSurvey} from '../surveys/surveyList';
+import {findSurvey, isSurveySealed, putSurvey} from '../surveys/surveyList';
 import type {Actor} from '../users/schemas';
 import {buildSealedSurvey, buildSealLocation} from './entries';
 import {buildSealInsert} from './queries';
@@ -120,7 +120,7 @@ export async function sealSurvey(
   chainHead: string | null,
 ): Promise<Case> {
   const survey = recomputeSurvey(edit.record);
-  if (findSurvey(caseCopy, survey.id)?.status === 'sealed') {
+  if (isSurveySealed(caseCopy, survey.id)) {
     throw new ApiError('survey_already_sealed');
   }
   assertParentIsNewest(caseCopy, survey);

@@ -13,7 +13,7 @@ import type {CaseChange} from '../cases/caseChange';
 import type {Case} from '../cases/schemas';
 import type {Actor} from '../users/schemas';
 import type {Survey} from './schemas';
-import {findSurvey, putSurvey, removeSurvey} from './surveyList';
+import {findSurvey, isSurveySealed, putSurvey, removeSurvey} from './surveyList';
 
 export interface SurveyEdit {
   /** The server's draft as the device last saw it, or null for a survey that it created. */
@@ -43,12 +43,12 @@ function createDraft(change: CaseChange, caseCopy: Case, {record, author}: Surve
 
 /** Merges an edit into the draft. An edit to a draft that was deleted meanwhile restores it. */
 export function upsertDraft(change: CaseChange, caseCopy: Case, edit: SurveyEdit): Case {
+  if (isSurveySealed(caseCopy, edit.record.id)) {
+    throw new ApiError('survey_already_sealed');
+  }
   const survey = findSurvey(caseCopy, edit.record.id);
   if (!survey) {
     return createDraft(change, caseCopy, edit);
-  }
-  if (survey.status === 'sealed') {
-    throw new ApiError('survey_already_sealed');
   }
   const merge = mergeRecord(edit.baseRecord, edit.record, extractSurveyRecord(survey));
   const edited = putSurvey(caseCopy, {...survey, ...merge.record});

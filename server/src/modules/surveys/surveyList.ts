@@ -16,6 +16,11 @@ export function countSealedSurveys(surveys: Survey[]): number {
   return surveys.filter(survey => survey.status === 'sealed').length;
 }
 
+/** Asks the chain, because a seal whose document is damaged has no entry in `surveys`. */
+export function isSurveySealed(caseCopy: Case, surveyId: string): boolean {
+  return caseCopy.chain.some(entry => entry.surveyId === surveyId);
+}
+
 export function findSurvey(caseCopy: Case, surveyId: string | null): Survey | undefined {
   return caseCopy.surveys.find(survey => survey.id === surveyId);
 }
