@@ -74,7 +74,7 @@ async function seedOverdueWorkCase(seed: Seed): Promise<void> {
   const {getWorkingDaysAgo} = seed.calendar;
   const {addEvent, addInvestigation} = await seedCase(seed, seed.firstSurveyor, {
     ...getHome(11, 'Carding House'),
-    reportedAt: getWorkingDaysAgo(14, '08:55'),
+    reportedAt: getWorkingDaysAgo(18, '08:55'),
     reportedProblem: 'Mould in both the bedroom and the bathroom. The fan has stopped.',
     tenantName: 'Marian Popescu',
     tenantPhone: '07700 900634',
@@ -124,9 +124,14 @@ async function seedNoHazardCase(seed: Seed): Promise<void> {
     ...getHome(70, 'Packhorse Way'),
     hazardTypes: ['damp'],
     reportedAt: getWorkingDaysAgo(9, '15:05'),
-    reportedProblem: 'A stain on the hall ceiling, noticed while decorating.',
+    reportedProblem: 'A stain on the hall ceiling beside the light, noticed while decorating.',
+    emergency: true,
     tenantName: 'Beverley Shaw',
     tenantPhone: '07700 900786',
+  });
+  await addEvent(getWorkingDaysAgo(9, '16:40'), {
+    type: 'emergencyCleared',
+    reason: 'The duty electrician found the ceiling and the light fitting dry.',
   });
   await addEvent(getWorkingDaysAgo(3, '12:30'), {
     type: 'investigationCompleted',
