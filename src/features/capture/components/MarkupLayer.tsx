@@ -1,8 +1,7 @@
-import type {MarkupShape} from '@dewmark/domain';
+import {createShapePath, type MarkupShape} from '@dewmark/domain';
 import {StyleSheet, View} from 'react-native';
 import Svg, {G, Path} from 'react-native-svg';
 import {DARK_COLORS} from '../../../theme';
-import {createShapePath} from '../markup';
 
 const VIEW_BOX_HEIGHT = 1000;
 

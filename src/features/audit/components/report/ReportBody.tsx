@@ -1,0 +1,71 @@
+import type {FlashListRef} from '@shopify/flash-list';
+import {useMemo, useRef, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {Stack} from '../../../../shared/components/layout';
+import {AppText} from '../../../../shared/components/ui';
+import {SPACING} from '../../../../theme';
+import {PhotoViewer} from '../../../capture';
+import {buildReportRows, getPhotoSubjects, type ReportRow} from '../../reportRows';
+import {ListWithSidebar} from '../ListWithSidebar';
+import type {SurveyProps} from '../SurveyLoader';
+import {FindingsCard} from './FindingsCard';
+import {ReportContents} from './ReportContents';
+import {SealCard} from './SealCard';
+import {SectionHeading, SectionItem} from './SectionRows';
+import {StatusCard} from './StatusCard';
+
+export function ReportBody({survey, caseDetail}: SurveyProps) {
+  const {record} = survey;
+  const listRef = useRef<FlashListRef<ReportRow>>(null);
+  const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
+  const rows = useMemo(() => buildReportRows(record), [record]);
+
+  function renderRow(row: ReportRow) {
+    switch (row.kind) {
+      case 'findings':
+        return <FindingsCard title={row.title} record={record} conclusion={row.conclusion} />;
+      case 'heading':
+        return <SectionHeading title={row.title} note={row.note} />;
+      default:
+        return <SectionItem caseId={record.caseId} row={row} onOpenPhoto={setOpenPhotoId} />;
+    }
+  }
+
+  return (
+    <>
+      <ListWithSidebar
+        listRef={listRef}
+        rows={rows}
+        renderRow={renderRow}
+        sidebar={
+          <>
+            <StatusCard survey={survey} caseDetail={caseDetail} />
+            <ReportContents
+              rows={rows}
+              onSelectRow={index => listRef.current?.scrollToIndex({index})}
+            />
+          </>
+        }
+        footer={
+          <Stack gap="lg" style={styles.footer}>
+            <SealCard survey={survey} />
+            <AppText variant="caption" color="secondaryText">
+              Dewmark is independent of government. Its legal references are for information only.
+            </AppText>
+          </Stack>
+        }
+      />
+      <PhotoViewer
+        caseId={record.caseId}
+        photos={record.photos}
+        subjects={getPhotoSubjects(rows)}
+        photoId={openPhotoId}
+        onPhotoIdChange={setOpenPhotoId}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {paddingTop: SPACING.lg},
+});

@@ -1,0 +1,110 @@
+import {getFullItemTitle} from '@dewmark/domain';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Row, Stack} from '../../../../shared/components/layout';
+import {AppText, Badge} from '../../../../shared/components/ui';
+import {useLayoutSize, type LayoutSize} from '../../../../shared/hooks';
+import {createThemedStyles, RADIUS, SPACING} from '../../../../theme';
+import {DescribedFields, PhotoThumbnail} from '../../../capture';
+import type {ItemRow} from '../../reportRows';
+
+const COLUMN_COUNTS: Record<LayoutSize, number> = {compact: 2, medium: 3, wide: 4};
+
+/** The top of a section's card. Its items follow as separate rows of the list. */
+export function SectionHeading({title, note}: {title: string; note: string | null}) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.segment, styles.heading]}>
+      <AppText role="heading" variant="heading">
+        {title}
+      </AppText>
+      {note ? (
+        <AppText variant="caption" color="secondaryText">
+          {note}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+interface SectionItemProps {
+  caseId: string;
+  row: ItemRow;
+  onOpenPhoto(photoId: string): void;
+}
+
+export function SectionItem({caseId, row, onOpenPhoto}: SectionItemProps) {
+  const styles = useStyles();
+  const {fontScale} = useWindowDimensions();
+  const columnCount = Math.max(1, Math.round(COLUMN_COUNTS[useLayoutSize()] / fontScale));
+  const {item, photos, isNested, isLast} = row;
+  const title = isNested ? item.title : getFullItemTitle(item);
+  const heading = title ? (
+    <>
+      <AppText variant="bodyStrong" style={styles.title}>
+        {title}
+      </AppText>
+      {item.status && <Badge {...item.status} />}
+    </>
+  ) : null;
+  const fields = <DescribedFields fields={item.fields} columnCount={columnCount} />;
+  const thumbnails = photos.map(({photo, name}) => (
+    <PhotoThumbnail
+      key={photo.id}
+      caseId={caseId}
+      photo={photo}
+      name={name}
+      onPress={() => onOpenPhoto(photo.id)}
+    />
+  ));
+
+  return (
+    <View style={[styles.segment, isNested && styles.nestedSegment, isLast && styles.lastSegment]}>
+      {row.kind === 'photo' ? (
+        <Stack>
+          <Row gap="md">
+            {thumbnails}
+            <Stack gap="xs" flex={1} align="flex-start">
+              {heading}
+            </Stack>
+          </Row>
+          {fields}
+        </Stack>
+      ) : (
+        <Stack style={isNested && styles.nestedContent}>
+          {heading && (
+            <Row wrap justify="space-between">
+              {heading}
+            </Row>
+          )}
+          {fields}
+          {thumbnails.length > 0 && <Row wrap>{thumbnails}</Row>}
+        </Stack>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors =>
+  StyleSheet.create({
+    segment: {
+      padding: SPACING.lg,
+      borderWidth: 1,
+      borderBottomWidth: 0,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+    },
+    heading: {
+      marginTop: SPACING.lg,
+      borderTopLeftRadius: RADIUS.card,
+      borderTopRightRadius: RADIUS.card,
+    },
+    lastSegment: {
+      borderBottomWidth: 1,
+      borderBottomLeftRadius: RADIUS.card,
+      borderBottomRightRadius: RADIUS.card,
+    },
+    nestedSegment: {paddingTop: 0, borderTopWidth: 0},
+    nestedContent: {paddingLeft: SPACING.md, borderLeftWidth: 2, borderLeftColor: colors.border},
+    title: {flexShrink: 1},
+  }),
+);

@@ -1,0 +1,93 @@
+import {formatDateTime, formatShortHash, formatSurveyCounts, joinLabelParts} from '@dewmark/domain';
+import {Platform, StyleSheet} from 'react-native';
+import type {SurveyDetail} from '../../../../services/session';
+import {Row, Stack} from '../../../../shared/components/layout';
+import {AppText, Badge, Button, Card, Divider, Icon} from '../../../../shared/components/ui';
+import {formatActor} from '../../formatActor';
+import {useOpenReport} from '../../hooks/useOpenReport';
+import type {VersionEntry} from '../../timeline';
+import {LinkRow} from '../LinkRow';
+import {CorrectionReason, ParentLink, SurveyStatusBadge} from '../VersionParts';
+import {ChangeList} from './ChangeList';
+
+function VersionBadge({survey: {status, isNewestVersion}}: {survey: SurveyDetail}) {
+  if (status !== 'sealed') {
+    return <SurveyStatusBadge status={status} />;
+  }
+  return isNewestVersion ? <Badge label="Current" tone="brand" /> : <Badge label="Superseded" />;
+}
+
+function ShortHash({label, hash}: {label: string; hash: string}) {
+  return (
+    <Row wrap accessible style={styles.shrinking}>
+      <AppText variant="caption" color="secondaryText">
+        {label}
+      </AppText>
+      <AppText variant="caption" style={styles.hash}>
+        {formatShortHash(hash)}
+      </AppText>
+    </Row>
+  );
+}
+
+function SealHashes({sealHash, prevSealHash}: {sealHash: string; prevSealHash: string | null}) {
+  return (
+    <Row wrap>
+      <ShortHash label="Seal" hash={sealHash} />
+      {prevSealHash === null ? (
+        <AppText variant="caption" color="secondaryText">
+          First seal for this property
+        </AppText>
+      ) : (
+        <>
+          <Icon name="link" size={16} color="secondaryText" />
+          <ShortHash label="Previous" hash={prevSealHash} />
+        </>
+      )}
+    </Row>
+  );
+}
+
+export function VersionCard({entry: {at, survey, changes}}: {entry: VersionEntry}) {
+  const openReport = useOpenReport();
+  const {id, version, createdBy, record, sealHash, prevSealHash} = survey;
+  return (
+    <Card>
+      <Stack gap="xs">
+        <Row wrap justify="space-between">
+          <AppText
+            role="heading"
+            variant="heading">{`Version ${version} ${sealHash === null ? 'finalised' : 'sealed'}`}</AppText>
+          <VersionBadge survey={survey} />
+        </Row>
+        <AppText variant="caption" color="secondaryText">
+          {joinLabelParts(formatDateTime(at), formatActor(createdBy), formatSurveyCounts(record))}
+        </AppText>
+      </Stack>
+      <CorrectionReason survey={survey} />
+      {changes?.length === 0 && <AppText color="secondaryText">No values were changed.</AppText>}
+      {changes !== null && changes.length > 0 && <ChangeList changes={changes} />}
+      <LinkRow>
+        <Button
+          label="View survey"
+          accessibilityLabel={`View survey, version ${version}`}
+          icon="document-text-outline"
+          variant="link"
+          onPress={() => openReport(id)}
+        />
+        <ParentLink survey={survey} />
+      </LinkRow>
+      {sealHash !== null && (
+        <>
+          <Divider />
+          <SealHashes sealHash={sealHash} prevSealHash={prevSealHash} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  shrinking: {flexShrink: 1},
+  hash: {fontFamily: Platform.select({ios: 'Menlo', default: 'monospace'})},
+});
