@@ -9,5 +9,5 @@ export {useCallPhone} from './hooks/useCallPhone';
 export {useCaseInput} from './hooks/useCaseInput';
 export {useGuardedSave} from './hooks/useGuardedSave';
 export {listApplicableLetterTypes} from './letterTypes';
-export const RecordEventScreen = () => null;
-export const WrittenSummaryScreen = () => null;
+export {RecordEventScreen} from './screens/RecordEventScreen';
+export {WrittenSummaryScreen} from './screens/WrittenSummaryScreen';

@@ -1,11 +1,15 @@
 import {
+  buildNoFurtherActionLetter,
+  buildSafetyAdviceLetter,
+  buildWorkCompletedLetter,
   filterEvents,
   getActiveEvents,
+  getKeys,
   isMilestoneOpen,
   isSafetyMilestone,
   listClosureWarnings,
   listWorkItems,
-  getKeys,
+  type Letter,
 } from '@dewmark/domain';
 import type {CaseInput} from './caseInput';
 
@@ -16,6 +20,20 @@ export const LETTER_TYPE_LABELS = {
   noFurtherAction: 'No further action',
 } as const;
 export type LetterType = keyof typeof LETTER_TYPE_LABELS;
+
+export type NoticeType = Exclude<LetterType, 'summary'>;
+
+export interface NoticeOptions {
+  isSafeToStay: boolean | null;
+  additionalAdvice: string;
+  reason: string;
+}
+
+export const EMPTY_NOTICE_OPTIONS: NoticeOptions = {
+  isSafeToStay: null,
+  additionalAdvice: '',
+  reason: '',
+};
 
 /** Returns the letters whose statements would be true of the case. */
 export function listApplicableLetterTypes(input: CaseInput): LetterType[] {
@@ -33,4 +51,22 @@ export function listApplicableLetterTypes(input: CaseInput): LetterType[] {
     noFurtherAction: !hasActionOutstanding,
   };
   return getKeys(applicability).filter(type => applicability[type]);
+}
+
+/** Returns null until `options` holds the decision that the letter must state. */
+export function buildNotice(
+  type: NoticeType,
+  input: CaseInput,
+  {isSafeToStay, additionalAdvice, reason}: NoticeOptions,
+): Letter | null {
+  switch (type) {
+    case 'safetyAdvice':
+      return isSafeToStay === null
+        ? null
+        : buildSafetyAdviceLetter(input, {isSafeToStay, additionalAdvice});
+    case 'workCompleted':
+      return buildWorkCompletedLetter(input);
+    case 'noFurtherAction':
+      return reason.trim() === '' ? null : buildNoFurtherActionLetter(input, {reason});
+  }
 }

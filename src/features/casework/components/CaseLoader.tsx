@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import type {CaseDetail} from '../../../services/session';
 import {ScrollContent} from '../../../shared/components/layout';
 import {EmptyState, LoadErrorState, SkeletonCards} from '../../../shared/components/ui';
@@ -12,19 +12,29 @@ interface CaseLoaderProps {
 }
 
 export function CaseLoader({caseId, fallbackHeader, children}: CaseLoaderProps) {
-  const {data: caseDetail, status, refetch} = useCase(caseId);
-  if (caseDetail) {
+  const {
+    data: caseDetail,
+    isPending,
+    isStale,
+    isFetchedAfterMount,
+    isError,
+    refetch,
+  } = useCase(caseId);
+  // A form reads its initial values once, so it must not start from an outdated cache entry.
+  const [wasStaleOnMount] = useState(isStale);
+  const isLoading = isPending || (wasStaleOnMount && !isFetchedAfterMount);
+  if (caseDetail && !isLoading) {
     return children(caseDetail);
   }
   return (
     <>
       {fallbackHeader}
       <ScrollContent>
-        {status === 'pending' && <SkeletonCards />}
-        {status === 'error' && (
+        {isLoading && <SkeletonCards />}
+        {!isLoading && isError && (
           <LoadErrorState title="This case could not be opened" onRetry={refetch} />
         )}
-        {status === 'success' && (
+        {!isLoading && !isError && (
           <EmptyState
             icon="swap-horizontal-outline"
             tone="neutral"

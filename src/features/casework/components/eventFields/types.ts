@@ -1,0 +1,13 @@
+import type {CaseEventType, FieldErrors} from '@dewmark/domain';
+import type {ReactNode} from 'react';
+import type {CaseInput} from '../../caseInput';
+import type {EventDraft, EventDraftOfType} from '../../eventDrafts';
+
+export interface EventFieldsProps<Type extends CaseEventType> {
+  draft: EventDraftOfType<Type>;
+  input: CaseInput;
+  errors: FieldErrors;
+  /** The event's date and time, for the group to position. Null for an undated decision. */
+  occurredAtField: ReactNode;
+  onChange(draft: EventDraft): void;
+}

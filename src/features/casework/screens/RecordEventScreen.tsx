@@ -1,0 +1,21 @@
+import type {StackScreenProps} from '../../../app/navigation/types';
+import {Screen} from '../../../shared/components/layout';
+import {CaseLoader} from '../components/CaseLoader';
+import {EventForm} from '../components/EventForm';
+import {FormHeader} from '../components/FormLayout';
+import {getEventFormTitle} from '../eventForms';
+
+export function RecordEventScreen({route}: StackScreenProps<'RecordEvent'>) {
+  const {caseId, eventType, targetId} = route.params;
+  return (
+    <Screen>
+      <CaseLoader
+        caseId={caseId}
+        fallbackHeader={<FormHeader title={getEventFormTitle(eventType)} />}>
+        {caseDetail => (
+          <EventForm caseDetail={caseDetail} eventType={eventType} targetId={targetId} />
+        )}
+      </CaseLoader>
+    </Screen>
+  );
+}
