@@ -4,6 +4,7 @@ import {createPool} from '../src/db/connection';
 import type {Dependencies} from '../src/dependencies';
 import {createLogger} from '../src/logger';
 import {createDirectoryStorage} from '../src/storage/directoryStorage';
+import {createDevelopmentConsoleHandler} from './console';
 
 // Public and fixed, so that a development database stays readable between runs.
 const MASTER_KEY = Buffer.alloc(KEY_BYTES, 'development master key');
@@ -23,5 +24,11 @@ export function createDevelopmentDependencies(
     getCurrentTime: () => new Date().toISOString(),
     signupCode: null,
     trustedProxyCount: 0,
+    publicOrigin: null,
+    consoleHandler: createDevelopmentConsoleHandler(),
+    outboundPolicy: {
+      allowedProtocols: ['https:', 'http:'],
+      allowedAddressRanges: ['unicast', 'loopback'],
+    },
   };
 }

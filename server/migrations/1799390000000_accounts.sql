@@ -6,7 +6,7 @@ CREATE TABLE organisations (
   bank_holidays text[] NOT NULL,
   contact jsonb NOT NULL DEFAULT '{"address": "", "phone": "", "email": ""}',
   duty_phone text NOT NULL DEFAULT '',
-  is_sso_enabled boolean NOT NULL DEFAULT false,
+  is_setup_dismissed boolean NOT NULL DEFAULT false,
   wrapped_data_key bytea NOT NULL,
   created_at timestamptz NOT NULL
 );
@@ -19,9 +19,11 @@ CREATE TABLE users (
   role text NOT NULL CHECK (role IN ('surveyor', 'lead', 'admin')),
   password_hash text NOT NULL,
   disabled boolean NOT NULL DEFAULT false,
+  sso_email text NOT NULL DEFAULT '',
   PRIMARY KEY (org_id, id),
   UNIQUE (org_id, username)
 );
+CREATE UNIQUE INDEX ON users (org_id, sso_email) WHERE sso_email <> '';
 
 -- One row per sign-in.
 CREATE TABLE sessions (
@@ -29,7 +31,10 @@ CREATE TABLE sessions (
   id uuid NOT NULL,
   user_id uuid NOT NULL,
   device_name text NOT NULL,
+  -- Set for a console session, which has no row in session_tokens.
+  cookie_hash text UNIQUE,
   created_at timestamptz NOT NULL,
+  is_revoked boolean NOT NULL DEFAULT false,
   last_sync_at timestamptz,
   queued_record_count integer NOT NULL DEFAULT 0,
   queued_photo_count integer NOT NULL DEFAULT 0,

@@ -1,6 +1,7 @@
 import express, {type Express} from 'express';
 import helmet from 'helmet';
 import {createContext, type Dependencies} from './dependencies';
+import {createConsoleRouter} from './http/console';
 import {createErrorHandler} from './http/errorHandler';
 import {ApiError} from './http/errors';
 import {createRequestLogger} from './http/requestLogger';
@@ -15,6 +16,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(helmet());
   app.use(createRequestLogger(dependencies.logger));
   app.use(createRouter(createContext(dependencies), Object.values(ROUTES).flat()));
+  app.use(createConsoleRouter(dependencies.consoleHandler));
   app.use(() => {
     throw new ApiError('not_found');
   });

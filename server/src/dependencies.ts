@@ -1,8 +1,10 @@
+import type {RequestHandler} from 'express';
 import type {Pool} from 'pg';
 import type {Logger} from 'pino';
 import {createKeyring, type Keyring} from './crypto/keyring';
 import type {Signer} from './crypto/signer';
 import {createDatabase, type Database} from './db/connection';
+import {createOutboundClient, type OutboundClient, type OutboundPolicy} from './http/outbound';
 import {createLoginLimiter, type LoginLimiter} from './modules/auth/loginLimiter';
 import type {ObjectStorage} from './storage/objectStorage';
 
@@ -20,6 +22,11 @@ export interface Dependencies {
   signupCode: string | null;
   /** The number of reverse proxies whose X-Forwarded-For entries are trusted. */
   trustedProxyCount: number;
+  /** The HTTPS origin of the console. Null accepts plain HTTP at the request's own host. */
+  publicOrigin: string | null;
+  /** Serves the console's files. */
+  consoleHandler: RequestHandler;
+  outboundPolicy: OutboundPolicy;
 }
 
 /** The first parameter of every service function. */
@@ -27,6 +34,7 @@ export interface Context extends Dependencies {
   database: Database;
   keyring: Keyring;
   loginLimiter: LoginLimiter;
+  outbound: OutboundClient;
 }
 
 export function createContext(dependencies: Dependencies): Context {
@@ -36,5 +44,6 @@ export function createContext(dependencies: Dependencies): Context {
     database,
     keyring: createKeyring(database, dependencies.masterKeys),
     loginLimiter: createLoginLimiter(dependencies.pool),
+    outbound: createOutboundClient(dependencies.outboundPolicy),
   };
 }

@@ -1,8 +1,12 @@
+import path from 'node:path';
 import type {Config} from './config';
 import {createSigner} from './crypto/signer';
 import {createPool} from './db/connection';
 import type {Dependencies} from './dependencies';
+import {createStaticConsoleHandler} from './http/console';
+import {PUBLIC_HTTPS_POLICY} from './http/outbound';
 import {createLogger} from './logger';
+import {SERVER_DIRECTORY} from './paths';
 import {createDirectoryStorage} from './storage/directoryStorage';
 import type {ObjectStorage} from './storage/objectStorage';
 
@@ -26,5 +30,8 @@ export async function createProductionDependencies(config: Config): Promise<Depe
     getCurrentTime: () => new Date().toISOString(),
     signupCode: config.SIGNUP_CODE,
     trustedProxyCount: config.TRUSTED_PROXY_COUNT,
+    publicOrigin: new URL(config.PUBLIC_URL).origin,
+    consoleHandler: createStaticConsoleHandler(path.join(SERVER_DIRECTORY, 'dist/console')),
+    outboundPolicy: PUBLIC_HTTPS_POLICY,
   };
 }

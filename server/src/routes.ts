@@ -1,4 +1,5 @@
 import type {Route} from './http/defineRoute';
+import {adminLogRoutes} from './modules/adminLog/routes';
 import {authRoutes} from './modules/auth/routes';
 import {caseRoutes} from './modules/cases/routes';
 import {documentRoutes} from './modules/documents/routes';
@@ -8,6 +9,8 @@ import {organisationRoutes} from './modules/organisations/routes';
 import {photoRoutes} from './modules/photos/routes';
 import {propertyRoutes} from './modules/properties/routes';
 import {sealRoutes} from './modules/seals/routes';
+import {settingsRoutes} from './modules/settings/routes';
+import {ssoRoutes} from './modules/sso/routes';
 import {syncRoutes} from './modules/sync/routes';
 import {userRoutes} from './modules/users/routes';
 
@@ -15,8 +18,10 @@ import {userRoutes} from './modules/users/routes';
 export const ROUTES: Record<string, Route[]> = {
   Health: healthRoutes,
   Authentication: authRoutes,
+  'Single sign-on': ssoRoutes,
   Organisations: organisationRoutes,
   Users: userRoutes,
+  Settings: [...settingsRoutes, ...adminLogRoutes],
   Cases: caseRoutes,
   Events: eventRoutes,
   Properties: propertyRoutes,

@@ -42,13 +42,14 @@ export async function seedDatabase(context: Context): Promise<void> {
   }
 
   // The real code is set last, so that an interrupted seed starts again on the next run.
-  const {id: orgId} = await createOrganisation(context, {
+  const {id: orgId, members} = await createOrganisation(context, {
     name: 'Millbeck Homes',
     orgCode: randomUUID(),
     admin: getAccount('Marcus Bell', 'admin'),
   });
+  const {disabled, ...actor} = members[0]!;
   const addUser = async (account: NewUser) =>
-    createUserPrincipal(await createUser(context, orgId, account));
+    createUserPrincipal(await createUser(context, {orgId, role: 'admin', actor}, account));
   const seed: Seed = {
     context,
     calendar: createCalendar(context.getCurrentTime()),

@@ -22,7 +22,7 @@ export interface Tables {
     bankHolidays: string[];
     contact: Generated<{address: string; phone: string; email: string}>;
     dutyPhone: Generated<string>;
-    isSsoEnabled: Generated<boolean>;
+    isSetupDismissed: Generated<boolean>;
     wrappedDataKey: Buffer;
     createdAt: string;
   };
@@ -34,13 +34,16 @@ export interface Tables {
     role: Role;
     passwordHash: string;
     disabled: Generated<boolean>;
+    ssoEmail: Generated<string>;
   };
   sessions: {
     orgId: string;
     id: string;
     userId: string;
     deviceName: string;
+    cookieHash: string | null;
     createdAt: string;
+    isRevoked: Generated<boolean>;
     lastSyncAt: string | null;
     queuedRecordCount: Generated<number>;
     queuedPhotoCount: Generated<number>;
@@ -53,6 +56,17 @@ export interface Tables {
     generation: number;
     issuedAt: string;
   };
+  adminLogEntries: {orgId: string; id: string; arrivalIndex: number; encryptedContent: Buffer};
+  ssoProviders: {
+    orgId: string;
+    id: string;
+    issuer: string;
+    clientId: string;
+    encryptedClientSecret: Buffer | null;
+    authorizationEndpoint: string;
+    tokenEndpoint: string;
+  };
+  ssoLinks: {orgId: string; userId: string; providerId: string; subject: string};
   caseCounters: {
     orgId: string;
     revision: Generated<number>;

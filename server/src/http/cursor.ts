@@ -22,3 +22,10 @@ export function createCursorSchema<Position>(positionSchema: z.ZodType<Position>
     })
     .meta({description: 'The opaque cursor from the previous page. Omit it for the first page.'});
 }
+
+/** Builds a page from up to `limit + 1` rows. The extra row only shows that another page exists. */
+export function buildPage<Row>(rows: Row[], limit: number, getPosition: (row: Row) => object) {
+  const items = rows.slice(0, limit);
+  const lastItem = rows.length > limit ? items.at(-1) : undefined;
+  return {items, nextCursor: lastItem ? encodeCursor(getPosition(lastItem)) : null};
+}

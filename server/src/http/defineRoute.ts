@@ -31,7 +31,10 @@ export interface ResponseDefinition {
 
 export interface BinaryContent {
   contentType: string;
-  bytes: Buffer;
+  /** An iterable is streamed. */
+  bytes: Buffer | AsyncIterable<Uint8Array>;
+  /** Makes a browser save the response. */
+  fileName?: string;
 }
 
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;

@@ -7,13 +7,32 @@ export const ERROR_CATALOGUE = {
   malformed_request: {status: 400, title: 'The request could not be read'},
   invalid_credentials: {status: 401, title: 'Sign-in failed'},
   invalid_token: {status: 401, title: 'Sign in to continue'},
+  sso_user_not_found: {
+    status: 401,
+    title: 'No Dewmark login matches your work account, contact your administrator',
+  },
+  sso_email_unverified: {
+    status: 401,
+    title: 'Your work account has no verified email address, contact your administrator',
+  },
   disabled: {status: 403, title: 'Account disabled, contact your administrator'},
   forbidden: {status: 403, title: 'Your role does not allow this'},
+  console_not_allowed: {
+    status: 403,
+    title: 'Surveyors use the Dewmark app. Sign in on your tablet or phone with the same details.',
+  },
+  invalid_origin: {status: 403, title: 'Open the console at its usual address and try again'},
   case_reassigned: {status: 403, title: 'This case is no longer assigned to you'},
   invalid_signup_code: {status: 403, title: 'The sign-up code is not correct'},
   not_found: {status: 404, title: 'Not found'},
+  sso_not_configured: {
+    status: 404,
+    title: 'Single sign-on is not set up for that organisation code',
+  },
   org_code_taken: {status: 409, title: 'That organisation code is already in use'},
   username_taken: {status: 409, title: 'That username is already in use'},
+  sso_email_taken: {status: 409, title: 'Another user has that email address'},
+  confirmation_required: {status: 409, title: 'This gives later dates than the regulations'},
   last_admin: {status: 409, title: 'An organisation needs at least one active administrator'},
   chain_head_changed: {status: 409, title: 'Another survey of this property was sealed first'},
   parent_superseded: {status: 409, title: 'This survey already has a newer version'},
@@ -40,6 +59,10 @@ export const ERROR_CATALOGUE = {
   photo_unreadable: {status: 422, title: 'The stored photo cannot be read'},
   rate_limited: {status: 429, title: 'Too many failed attempts, try again later'},
   internal_error: {status: 500, title: 'Something went wrong on the server'},
+  sso_unavailable: {
+    status: 502,
+    title: 'Your organisation’s sign-in service could not be reached, try again shortly',
+  },
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_CATALOGUE;
@@ -69,7 +92,7 @@ export const problemSchema = z
   })
   .meta({id: 'Problem', description: 'RFC 9457 problem details.'});
 
-type FieldError = z.output<typeof fieldErrorSchema>;
+export type FieldError = z.output<typeof fieldErrorSchema>;
 export type Problem = z.output<typeof problemSchema>;
 export type ProblemExtensions = Partial<Omit<Problem, 'title' | 'status' | 'code'>>;
 

@@ -1,5 +1,7 @@
+import {pipeline} from 'node:stream/promises';
 import {type Request, type Response, Router} from 'express';
 import type {Context} from '../dependencies';
+import {authenticateCookie} from '../modules/auth/cookieSessions';
 import type {SessionPrincipal} from '../modules/auth/principal';
 import {authenticateAccessToken} from '../modules/auth/sessions';
 import type {BinaryContent, ResponseDefinition, Route} from './defineRoute';
@@ -15,22 +17,44 @@ async function authoriseRequest(
     return null;
   }
   const accessToken = /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
-  if (!accessToken) {
-    throw new ApiError('invalid_token');
-  }
-  const principal = await authenticateAccessToken(context, accessToken);
+  const principal = accessToken
+    ? await authenticateAccessToken(context, accessToken)
+    : await authenticateCookie(context, request);
   if (!roles.includes(principal.role)) {
     throw new ApiError('forbidden');
   }
   return principal;
 }
 
-function sendResult(definition: ResponseDefinition, response: Response, result: unknown): void {
+async function sendBinaryContent(
+  response: Response,
+  {contentType, bytes, fileName}: BinaryContent,
+): Promise<void> {
+  if (fileName) {
+    response.attachment(fileName);
+  }
+  response.type(contentType);
+  if (Buffer.isBuffer(bytes)) {
+    response.send(bytes);
+    return;
+  }
+  await pipeline(bytes, response).catch((error: NodeJS.ErrnoException) => {
+    // A premature close means that the client cancelled the download.
+    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
+      throw error;
+    }
+  });
+}
+
+async function sendResult(
+  definition: ResponseDefinition,
+  response: Response,
+  result: unknown,
+): Promise<void> {
   if (definition.schema) {
     response.json(result);
   } else if (definition.contentTypes) {
-    const {contentType, bytes} = result as BinaryContent;
-    response.type(contentType).send(bytes);
+    await sendBinaryContent(response, result as BinaryContent);
   } else {
     response.end();
   }
@@ -48,7 +72,7 @@ export function createRouter(context: Context, routes: Route[]): Router {
       const input = await parseRequest(route.request ?? {}, request, response);
       response.status(defaultStatus).set('Cache-Control', 'no-store');
       const result = await route.handle({...input, context, principal, request, response});
-      sendResult(route.response, response, result);
+      await sendResult(route.response, response, result);
     });
   }
   return router;

@@ -3,6 +3,7 @@ import {z} from 'zod';
 
 const EARLIEST_DATE = '1970-01-01';
 const LATEST_DATE = '2200-01-01';
+const MAX_EMAIL_LENGTH = 254;
 const DEFAULT_PAGE_SIZE = 100;
 const MAX_PAGE_SIZE = 500;
 
@@ -32,7 +33,15 @@ export function createPageSchema<Item extends z.ZodType>(itemSchema: Item) {
 /** Lower case, as PostgreSQL returns it, so that ids compare equal in memory. */
 export const idSchema = z.guid('Invalid UUID').toLowerCase().meta({format: 'uuid'});
 export const nameSchema = createTextSchema(LIMITS.nameLength);
-export const requiredNameSchema = nameSchema.trim().min(1);
+export const requiredNameSchema = nameSchema.trim().min(1, 'This cannot be empty');
+/** An email address in lower case, or an empty string. */
+export const optionalEmailSchema = createTextSchema(MAX_EMAIL_LENGTH)
+  .trim()
+  .toLowerCase()
+  .refine(
+    text => text === '' || z.regexes.email.test(text),
+    'Enter an email address, such as name@example.org',
+  );
 export const noteSchema = createTextSchema(LIMITS.noteLength);
 export const addressSchema = createTextSchema(LIMITS.addressLength).trim().min(1);
 /** Identifies an item within one document, such as a room of a survey. */

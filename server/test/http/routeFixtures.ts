@@ -42,6 +42,7 @@ export const REQUEST_FIXTURES: Record<string, (tenant: Tenant) => RequestOptions
   downloadLetter: () => ({query: {isSafeToStay: 'true'}}),
   pushItems: ({caseId}) => ({body: {caseId, items: [buildEventItem()]}}),
   recordCaseEvent: () => ({body: {type: 'contactLogged', occurredAt: VISITED_AT}}),
+  resetPassword: () => ({body: {password: 'a-new-password'}}),
   updateCase: () => ({body: {tenantName: 'Amina Begum'}}),
   updateUser: () => ({body: {displayName: 'Sam Jones'}}),
   uploadPhoto: ({caseId, photo}) => ({

@@ -19,8 +19,8 @@ const FAILURE_LIMITS: {scope: (keyof LoginAttempt)[]; maxFailureCount: number}[]
 ];
 
 export interface LoginLimiter {
-  /** Returns the result of `verify` and counts a failure. Throws `rate_limited` past a limit. */
-  limitAttempt(attempt: LoginAttempt, verify: () => Promise<boolean>): Promise<boolean>;
+  /** Returns what `verify` does, counting a falsy result. Throws `rate_limited` past a limit. */
+  limitAttempt<Result>(attempt: LoginAttempt, verify: () => Promise<Result>): Promise<Result>;
 }
 
 export function createLoginLimiter(pool: Pool): LoginLimiter {
@@ -51,13 +51,13 @@ export function createLoginLimiter(pool: Pool): LoginLimiter {
   return {
     async limitAttempt(attempt, verify) {
       await assertWithinLimits(attempt);
-      const isValid = await verify();
+      const result = await verify();
       // Parallel guesses all pass the first check. This one withholds their results.
       await assertWithinLimits(attempt);
-      if (!isValid) {
+      if (!result) {
         await Promise.all(limits.map(({limiter, buildKey}) => limiter.penalty(buildKey(attempt))));
       }
-      return isValid;
+      return result;
     },
   };
 }

@@ -1,5 +1,6 @@
 import type {Insertable} from 'kysely';
 import type {Database} from '../../db/connection';
+import {isAnyOf} from '../../db/expressions';
 import type {Tables} from '../../db/tables';
 import {USER_COLUMNS} from '../users/queries';
 
@@ -15,25 +16,38 @@ export function findAccount(database: Database, orgCode: string, username: strin
     .executeTakeFirst();
 }
 
+function buildSessionUserQuery(database: Database) {
+  return database
+    .selectFrom('sessions')
+    .innerJoin('users', join =>
+      join.onRef('users.orgId', '=', 'sessions.orgId').onRef('users.id', '=', 'userId'),
+    )
+    .select([...USER_COLUMNS, 'sessions.id as sessionId'])
+    .where('isRevoked', '=', false);
+}
+
 export function findToken(
   database: Database,
   column: TokenColumn,
   tokenHash: string,
   issuedAfter: string,
 ) {
-  return database
-    .selectFrom('sessionTokens')
-    .innerJoin('sessions', join =>
+  return buildSessionUserQuery(database)
+    .innerJoin('sessionTokens', join =>
       join
-        .onRef('sessions.orgId', '=', 'sessionTokens.orgId')
-        .onRef('sessions.id', '=', 'sessionId'),
+        .onRef('sessionTokens.orgId', '=', 'sessions.orgId')
+        .onRef('sessionId', '=', 'sessions.id'),
     )
-    .innerJoin('users', join =>
-      join.onRef('users.orgId', '=', 'sessions.orgId').onRef('users.id', '=', 'userId'),
-    )
-    .select([...USER_COLUMNS, 'sessionId', 'generation'])
+    .select('generation')
     .where(column, '=', tokenHash)
     .where('issuedAt', '>', issuedAfter)
+    .executeTakeFirst();
+}
+
+export function findCookieSession(database: Database, cookieHash: string, createdAfter: string) {
+  return buildSessionUserQuery(database)
+    .where('cookieHash', '=', cookieHash)
+    .where('createdAt', '>', createdAfter)
     .executeTakeFirst();
 }
 
@@ -67,16 +81,32 @@ export async function deleteSession(database: Database, orgId: string, sessionId
     .execute();
 }
 
-export async function deleteOtherSessions(
+/** Keeps the rows, because the work that they count as queued is still on the devices. */
+export async function revokeSessions(
+  transaction: Database,
+  orgId: string,
+  sessions: {id: string}[],
+) {
+  const sessionIds = sessions.map(({id}) => id);
+  await transaction
+    .updateTable('sessions')
+    .set({isRevoked: true})
+    .where('orgId', '=', orgId)
+    .where(isAnyOf('id', sessionIds))
+    .execute();
+}
+
+export async function clearQueuedCounts(
   database: Database,
   orgId: string,
   userId: string,
-  currentSessionId: string,
+  deviceName: string,
 ) {
   await database
-    .deleteFrom('sessions')
+    .updateTable('sessions')
+    .set({queuedRecordCount: 0, queuedPhotoCount: 0})
     .where('orgId', '=', orgId)
     .where('userId', '=', userId)
-    .where('id', '!=', currentSessionId)
+    .where('deviceName', '=', deviceName)
     .execute();
 }

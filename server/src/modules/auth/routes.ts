@@ -1,13 +1,16 @@
 import {defineRoute} from '../../http/defineRoute';
+import {getOrganisation} from '../organisations/service';
+import {assertSameOrigin, endCookieSession, startCookieSession} from './cookieSessions';
 import {ALL_ROLES} from './principal';
 import {
   authResultSchema,
   credentialsSchema,
   passwordChangeSchema,
   refreshRequestSchema,
+  sessionSchema,
 } from './schemas';
-import {changePassword, logIn} from './service';
-import {endSession, refreshSession} from './sessions';
+import {authenticateWithPassword, changePassword} from './service';
+import {endSession, refreshSession, startSession} from './sessions';
 
 export const authRoutes = [
   defineRoute({
@@ -19,7 +22,10 @@ export const authRoutes = [
     request: {body: credentialsSchema},
     response: {statuses: {200: 'The tokens of a new session'}, schema: authResultSchema},
     errors: ['invalid_credentials', 'disabled', 'rate_limited'],
-    handle: ({context, body, request}) => logIn(context, body, request.ip),
+    async handle({context, body, request}) {
+      const user = await authenticateWithPassword(context, body, request.ip);
+      return startSession(context, user, body.deviceName);
+    },
   }),
   defineRoute({
     operationId: 'refreshSession',
@@ -52,5 +58,47 @@ export const authRoutes = [
     errors: ['rate_limited'],
     handle: ({context, principal, body, request}) =>
       changePassword(context, principal, body, request.ip),
+  }),
+  defineRoute({
+    operationId: 'createConsoleSession',
+    summary: 'Sign in to the console with a password',
+    method: 'post',
+    path: '/auth/session',
+    roles: 'public',
+    request: {body: credentialsSchema.omit({deviceName: true})},
+    response: {statuses: {204: 'The session cookie is set'}},
+    errors: [
+      'invalid_credentials',
+      'disabled',
+      'invalid_origin',
+      'console_not_allowed',
+      'rate_limited',
+    ],
+    async handle({context, body, request, response}) {
+      assertSameOrigin(context, request);
+      const user = await authenticateWithPassword(context, body, request.ip);
+      await startCookieSession(context, user, response);
+    },
+  }),
+  defineRoute({
+    operationId: 'getSession',
+    summary: 'Get the signed-in user and their organisation',
+    method: 'get',
+    path: '/auth/session',
+    roles: ALL_ROLES,
+    response: {statuses: {200: 'The current session'}, schema: sessionSchema},
+    handle: async ({context, principal: {user, orgId}}) => ({
+      user,
+      organisation: await getOrganisation(context, orgId),
+    }),
+  }),
+  defineRoute({
+    operationId: 'endConsoleSession',
+    summary: 'Sign out of the console',
+    method: 'delete',
+    path: '/auth/session',
+    roles: ALL_ROLES,
+    response: {statuses: {204: 'The session has ended and its cookie is cleared'}},
+    handle: ({context, principal, response}) => endCookieSession(context, principal, response),
   }),
 ];

@@ -17,6 +17,10 @@ export const passwordChangeSchema = z.object({
   newPassword: newPasswordSchema,
 });
 
+export const sessionSchema = z
+  .object({user: userSchema, organisation: organisationSchema})
+  .meta({id: 'Session'});
+
 export const authResultSchema = z
   .object({
     accessToken: z.string(),

@@ -3,12 +3,12 @@ import {ApiError, createFieldError} from '../../http/errors';
 import {getOrganisation} from '../organisations/service';
 import {updateUser} from '../users/queries';
 import type {User} from '../users/schemas';
+import {getUserAccount} from '../users/service';
 import type {LoginAttempt} from './loginLimiter';
 import {hashPassword, verifyPassword} from './passwords';
 import type {SessionPrincipal} from './principal';
-import {deleteOtherSessions, findAccount} from './queries';
-import type {AuthResult, Credentials, PasswordChange} from './schemas';
-import {startSession} from './sessions';
+import {findAccount, revokeSessions} from './queries';
+import type {Credentials, PasswordChange} from './schemas';
 
 async function findUserByPassword(
   context: Context,
@@ -26,16 +26,16 @@ async function findUserByPassword(
   return user;
 }
 
-export async function logIn(
+export async function authenticateWithPassword(
   context: Context,
-  {orgCode, username, password, deviceName}: Credentials,
+  {orgCode, username, password}: Omit<Credentials, 'deviceName'>,
   ipAddress: string | undefined,
-): Promise<AuthResult> {
+): Promise<User> {
   const user = await findUserByPassword(context, {orgCode, username, ipAddress}, password);
   if (!user) {
     throw new ApiError('invalid_credentials');
   }
-  return startSession(context, user, deviceName);
+  return user;
 }
 
 export async function changePassword(
@@ -57,6 +57,8 @@ export async function changePassword(
   const passwordHash = await hashPassword(newPassword);
   await context.database.transaction().execute(async transaction => {
     await updateUser(transaction, orgId, user.id, {passwordHash});
-    await deleteOtherSessions(transaction, orgId, user.id, sessionId);
+    const {devices} = await getUserAccount(context, orgId, user.id, transaction);
+    const otherDevices = devices.filter(({id}) => id !== sessionId);
+    await revokeSessions(transaction, orgId, otherDevices);
   });
 }

@@ -1,5 +1,4 @@
-import {randomBytes, randomUUID} from 'node:crypto';
-import {addHours} from '@dewmark/domain';
+import {randomUUID} from 'node:crypto';
 import {computeSha256} from '../../crypto/hash';
 import type {Context} from '../../dependencies';
 import {ApiError} from '../../http/errors';
@@ -7,6 +6,7 @@ import {getOrganisation} from '../organisations/service';
 import type {User} from '../users/schemas';
 import {createUserPrincipal, type SessionPrincipal} from './principal';
 import {
+  clearQueuedCounts,
   deleteEarlierTokens,
   deleteSession,
   findToken,
@@ -15,21 +15,16 @@ import {
   type TokenColumn,
 } from './queries';
 import type {AuthResult} from './schemas';
+import {createToken, getExpiryCutoff} from './tokens';
 
-const TOKEN_BYTES = 32;
-const TOKEN_LIFETIME_HOURS: Record<TokenColumn, number> = {
-  accessTokenHash: 1,
-  refreshTokenHash: 30 * 24,
-};
-
-function assertEnabled(user: User): void {
+export function assertEnabled(user: User): void {
   if (user.disabled) {
     throw new ApiError('disabled');
   }
 }
 
 async function resolveToken(context: Context, column: TokenColumn, token: string) {
-  const issuedAfter = addHours(context.getCurrentTime(), -TOKEN_LIFETIME_HOURS[column]);
+  const issuedAfter = getExpiryCutoff(column, context.getCurrentTime());
   const row = await findToken(context.database, column, computeSha256(token), issuedAfter);
   if (!row) {
     throw new ApiError('invalid_token');
@@ -45,8 +40,8 @@ async function issueTokens(
   sessionId: string,
   generation: number,
 ): Promise<AuthResult> {
-  const accessToken = randomBytes(TOKEN_BYTES).toString('base64url');
-  const refreshToken = randomBytes(TOKEN_BYTES).toString('base64url');
+  const accessToken = createToken();
+  const refreshToken = createToken();
   const serverTime = context.getCurrentTime();
   await insertTokens(context.database, {
     accessTokenHash: computeSha256(accessToken),
@@ -67,6 +62,8 @@ export async function startSession(
   deviceName: string,
 ): Promise<AuthResult> {
   assertEnabled(user);
+  // A device that signs in again keeps its queue, and reports it under the new session.
+  await clearQueuedCounts(context.database, user.orgId, user.id, deviceName);
   const sessionId = randomUUID();
   await insertSession(context.database, {
     orgId: user.orgId,

@@ -1,5 +1,5 @@
 import type {ClockDefaults} from '@dewmark/domain';
-import type {Insertable} from 'kysely';
+import {type Insertable, sql, type Updateable} from 'kysely';
 import {jsonArrayFrom} from 'kysely/helpers/postgres';
 import type {Database} from '../../db/connection';
 import type {Tables} from '../../db/tables';
@@ -7,6 +7,13 @@ import type {Tables} from '../../db/tables';
 export interface ClockSettings {
   clockDefaults: ClockDefaults;
   bankHolidays: string[];
+}
+
+/** Tests whether the selected organisation has a row in `table` that meets `condition`. */
+function hasRows(table: keyof Tables, condition = sql`true`) {
+  return sql<boolean>`EXISTS (
+    SELECT FROM ${sql.table(table)} WHERE org_id = organisations.id AND ${condition}
+  )`;
 }
 
 export function selectOrganisation(database: Database, orgId: string) {
@@ -25,7 +32,7 @@ export function selectOrganisation(database: Database, orgId: string) {
       'bankHolidays',
       'contact',
       'dutyPhone',
-      'isSsoEnabled',
+      hasRows('ssoProviders').as('isSsoEnabled'),
     ])
     .select(jsonArrayFrom(members).as('members'))
     .where('id', '=', orgId)
@@ -65,6 +72,28 @@ export function selectClockSettings(database: Database, orgId: string): Promise<
   return database
     .selectFrom('organisations')
     .select(['clockDefaults', 'bankHolidays'])
+    .where('id', '=', orgId)
+    .executeTakeFirstOrThrow();
+}
+
+export async function updateOrganisation(
+  database: Database,
+  orgId: string,
+  update: Updateable<Tables['organisations']>,
+): Promise<void> {
+  await database.updateTable('organisations').set(update).where('id', '=', orgId).execute();
+}
+
+export function selectSetupProgress(database: Database, orgId: string) {
+  return database
+    .selectFrom('organisations')
+    .select([
+      sql<boolean>`contact->>'phone' <> '' AND duty_phone <> ''`.as('hasContactDetails'),
+      hasRows('properties').as('hasProperties'),
+      hasRows('users', sql`role = 'surveyor'`).as('hasSurveyors'),
+      hasRows('caseAssignees').as('hasAssignedCases'),
+      'isSetupDismissed as isDismissed',
+    ])
     .where('id', '=', orgId)
     .executeTakeFirstOrThrow();
 }

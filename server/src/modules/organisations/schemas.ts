@@ -38,5 +38,16 @@ export const newOrganisationSchema = z.object({
   signupCode: z.string().optional().meta({description: 'Issued by the operator of the server.'}),
 });
 
+export const signupOptionsSchema = z.object({isSignupCodeRequired: z.boolean()});
+
+export const setupProgressSchema = z.object({
+  hasContactDetails: z.boolean(),
+  hasProperties: z.boolean(),
+  hasSurveyors: z.boolean(),
+  hasAssignedCases: z.boolean(),
+  isDismissed: z.boolean(),
+});
+
+export type SetupProgress = z.output<typeof setupProgressSchema>;
 export type Organisation = z.output<typeof organisationSchema>;
 export type NewOrganisation = z.output<typeof newOrganisationSchema>;

@@ -3,10 +3,17 @@ import {ENGLAND_AND_WALES_BANK_HOLIDAYS, STATUTORY_CLOCK_DEFAULTS} from '@dewmar
 import {isSameSecret} from '../../crypto/hash';
 import type {Context} from '../../dependencies';
 import {createFieldError} from '../../http/errors';
+import {runAdminChange} from '../adminLog/service';
+import {createUserPrincipal} from '../auth/principal';
 import {insertUser} from '../users/queries';
 import {buildUserRow} from '../users/service';
-import {insertOrganisation, selectOrganisation} from './queries';
-import type {NewOrganisation, Organisation} from './schemas';
+import {
+  insertOrganisation,
+  selectOrganisation,
+  selectSetupProgress,
+  updateOrganisation,
+} from './queries';
+import type {NewOrganisation, Organisation, SetupProgress} from './schemas';
 
 export async function getOrganisation(context: Context, orgId: string): Promise<Organisation> {
   const organisation = await selectOrganisation(context.database, orgId);
@@ -38,5 +45,18 @@ export async function createOrganisation(
     }
     await insertUser(transaction, adminRow);
   });
+  await runAdminChange(
+    context,
+    createUserPrincipal({...adminRow, disabled: false}),
+    ({addLogEntry}) => addLogEntry('Created the organisation'),
+  );
   return getOrganisation(context, orgId);
+}
+
+export function getSetupProgress(context: Context, orgId: string): Promise<SetupProgress> {
+  return selectSetupProgress(context.database, orgId);
+}
+
+export function dismissSetup(context: Context, orgId: string): Promise<void> {
+  return updateOrganisation(context.database, orgId, {isSetupDismissed: true});
 }

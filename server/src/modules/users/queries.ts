@@ -40,14 +40,14 @@ export function updateUser(
   orgId: string,
   userId: string,
   update: Updateable<Tables['users']>,
-): Promise<User | undefined> {
+): Promise<User> {
   return database
     .updateTable('users')
     .set(update)
     .where('orgId', '=', orgId)
     .where('id', '=', userId)
     .returning(USER_COLUMNS)
-    .executeTakeFirst();
+    .executeTakeFirstOrThrow();
 }
 
 export async function hasEnabledAdmin(database: Database, orgId: string): Promise<boolean> {
@@ -60,4 +60,18 @@ export async function hasEnabledAdmin(database: Database, orgId: string): Promis
     .limit(1)
     .executeTakeFirst();
   return admin !== undefined;
+}
+
+export async function isSsoEmailTaken(
+  database: Database,
+  orgId: string,
+  ssoEmail: string,
+): Promise<boolean> {
+  const user = await database
+    .selectFrom('users')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where('ssoEmail', '=', ssoEmail)
+    .executeTakeFirst();
+  return user !== undefined;
 }

@@ -1,9 +1,46 @@
 import {defineRoute} from '../../http/defineRoute';
 import {idParamsSchema} from '../../http/schemas';
-import {newUserSchema, userSchema, userUpdateSchema} from './schemas';
-import {createUser, editUser} from './service';
+import {
+  newUserSchema,
+  passwordResetSchema,
+  signOutQuerySchema,
+  userAccountSchema,
+  userListQuerySchema,
+  userPageSchema,
+  userSchema,
+  userUpdateSchema,
+} from './schemas';
+import {
+  createUser,
+  editUser,
+  getUserAccount,
+  listUserAccounts,
+  resetPassword,
+  signOutUser,
+} from './service';
 
 export const userRoutes = [
+  defineRoute({
+    operationId: 'listUsers',
+    summary: 'List users by name, with their devices',
+    method: 'get',
+    path: '/users',
+    roles: ['admin'],
+    request: {query: userListQuerySchema},
+    response: {statuses: {200: 'A page of users'}, schema: userPageSchema},
+    handle: ({context, principal, query}) => listUserAccounts(context, principal.orgId, query),
+  }),
+  defineRoute({
+    operationId: 'getUser',
+    summary: 'Get a user with their devices',
+    method: 'get',
+    path: '/users/{id}',
+    roles: ['admin'],
+    request: {params: idParamsSchema},
+    response: {statuses: {200: 'The user'}, schema: userAccountSchema},
+    errors: ['not_found'],
+    handle: ({context, principal, params}) => getUserAccount(context, principal.orgId, params.id),
+  }),
   defineRoute({
     operationId: 'createUser',
     summary: 'Create a login',
@@ -12,8 +49,8 @@ export const userRoutes = [
     roles: ['admin'],
     request: {body: newUserSchema},
     response: {statuses: {201: 'The new user'}, schema: userSchema},
-    errors: ['username_taken'],
-    handle: ({context, principal, body}) => createUser(context, principal.orgId, body),
+    errors: ['username_taken', 'sso_email_taken'],
+    handle: ({context, principal, body}) => createUser(context, principal, body),
   }),
   defineRoute({
     operationId: 'updateUser',
@@ -23,8 +60,31 @@ export const userRoutes = [
     roles: ['admin'],
     request: {params: idParamsSchema, body: userUpdateSchema},
     response: {statuses: {200: 'The updated user'}, schema: userSchema},
-    errors: ['not_found', 'last_admin'],
+    errors: ['not_found', 'last_admin', 'sso_email_taken'],
+    handle: ({context, principal, params, body}) => editUser(context, principal, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'resetPassword',
+    summary: 'Set the password of a user and end their sessions',
+    method: 'put',
+    path: '/users/{id}/password',
+    roles: ['admin'],
+    request: {params: idParamsSchema, body: passwordResetSchema},
+    response: {statuses: {204: 'The password has changed'}},
+    errors: ['not_found'],
     handle: ({context, principal, params, body}) =>
-      editUser(context, principal.orgId, params.id, body),
+      resetPassword(context, principal, params.id, body.password),
+  }),
+  defineRoute({
+    operationId: 'signOutUser',
+    summary: 'End one or all of the sessions of a user',
+    method: 'delete',
+    path: '/users/{id}/sessions',
+    roles: ['admin'],
+    request: {params: idParamsSchema, query: signOutQuerySchema},
+    response: {statuses: {204: 'The sessions have ended'}},
+    errors: ['not_found'],
+    handle: ({context, principal, params, query}) =>
+      signOutUser(context, principal, params.id, query.deviceId),
   }),
 ];
