@@ -1,7 +1,7 @@
 import {createContext, use} from 'react';
 import type {Schemas} from '@/api';
 
-export type Session = Pick<Schemas['AuthResult'], 'user' | 'organisation'>;
+export type Session = Schemas['Session'];
 
 export const SessionContext = createContext<Session | null>(null);
 
