@@ -1,7 +1,11 @@
 import {defineConfig} from 'tsup';
 
 export default defineConfig({
-  entry: ['src/main.ts', 'src/cli.ts'],
+  entry: {
+    main: 'src/main.ts',
+    cli: 'src/cli.ts',
+    xlsxWorker: 'src/modules/imports/reader/xlsxWorker.js',
+  },
   format: 'esm',
   target: 'node20',
   clean: true,

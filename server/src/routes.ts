@@ -5,6 +5,7 @@ import {caseRoutes} from './modules/cases/routes';
 import {documentRoutes} from './modules/documents/routes';
 import {eventRoutes} from './modules/events/routes';
 import {healthRoutes} from './modules/health/routes';
+import {importRoutes} from './modules/imports/routes';
 import {organisationRoutes} from './modules/organisations/routes';
 import {photoRoutes} from './modules/photos/routes';
 import {propertyRoutes} from './modules/properties/routes';
@@ -29,4 +30,5 @@ export const ROUTES: Record<string, Route[]> = {
   Seals: sealRoutes,
   Sync: syncRoutes,
   Documents: documentRoutes,
+  Imports: importRoutes,
 };

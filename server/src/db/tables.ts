@@ -11,6 +11,7 @@ import type {
   Role,
 } from '@dewmark/domain';
 import type {Generated} from 'kysely';
+import type {ImportProgressRow} from '../modules/imports/queries';
 
 /** The schema that the migrations create, in camel case. A timestamp is an ISO instant. */
 export interface Tables {
@@ -169,4 +170,5 @@ export interface Tables {
     signature: string;
     keyId: string;
   };
+  importProgress: ImportProgressRow;
 }

@@ -57,6 +57,7 @@ export const ERROR_CATALOGUE = {
   photo_hash_mismatch: {status: 422, title: 'The photo does not match its SHA-256 hash'},
   photo_conflict: {status: 422, title: 'A different photo is already stored with this id'},
   photo_unreadable: {status: 422, title: 'The stored photo cannot be read'},
+  import_refused: {status: 422, title: 'The file cannot be imported'},
   rate_limited: {status: 429, title: 'Too many failed attempts, try again later'},
   internal_error: {status: 500, title: 'Something went wrong on the server'},
   sso_unavailable: {
