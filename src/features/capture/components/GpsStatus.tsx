@@ -1,4 +1,4 @@
-import {describeGpsStatus, type PhotoGpsFields} from '@dewmark/domain';
+import {describeGpsStatus, formatGpsAccuracy, type PhotoGpsFields} from '@dewmark/domain';
 import {StyleSheet} from 'react-native';
 import {Row} from '../../../shared/components/layout';
 import {AppText, Badge} from '../../../shared/components/ui';
@@ -10,13 +10,15 @@ export function GpsStatusBadge({gps}: {gps: PhotoGpsFields}) {
   );
 }
 
-/** The GPS flag with its reason, for a dark background. */
+/** The GPS flag with its accuracy or failure reason, for a dark background. */
 export function GpsStatusLine({gps}: {gps: PhotoGpsFields}) {
   return (
     <Row wrap justify="center" aria-live="polite">
       <GpsStatusBadge gps={gps} />
       <AppText variant="caption" color="onMedia" align="center" style={styles.detail}>
-        {describeGpsStatus(gps).detail}
+        {gps.gpsVerified && gps.accuracyM !== null
+          ? `Accurate to ${formatGpsAccuracy(gps.accuracyM)}`
+          : describeGpsStatus(gps).detail}
       </AppText>
     </Row>
   );

@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import type {CameraHandle} from '../../../services/platform';
 import {getUserMessage, type CapturedPhoto} from '../../../services/session';
 import {useServices} from '../../../shared/hooks';
@@ -22,8 +22,9 @@ export function usePhotoCapture(caseId: string, onAdd: (photo: CapturedPhoto) =>
   // A second tap can arrive before `isBusy` has rendered.
   const isStepRunning = useRef(false);
 
-  const deleteUnsavedPhoto = useEffectEvent(() => deleteTemporaryPhoto(photo));
-  useEffect(() => () => deleteUnsavedPhoto(), []);
+  // The photo whose file this hook must delete. It is null during `onAdd`, which can unmount the hook.
+  const ownedPhoto = useRef<CapturedPhoto | null>(null);
+  useEffect(() => () => deleteTemporaryPhoto(ownedPhoto.current), [deleteTemporaryPhoto]);
 
   async function runStep(step: () => Promise<void>, failureMessage?: string) {
     if (isStepRunning.current) {
@@ -43,7 +44,8 @@ export function usePhotoCapture(caseId: string, onAdd: (photo: CapturedPhoto) =>
   }
 
   function replacePhoto(nextPhoto: CapturedPhoto | null) {
-    deleteTemporaryPhoto(photo);
+    deleteTemporaryPhoto(ownedPhoto.current);
+    ownedPhoto.current = nextPhoto;
     setPhoto(nextPhoto);
   }
 
@@ -63,7 +65,13 @@ export function usePhotoCapture(caseId: string, onAdd: (photo: CapturedPhoto) =>
   }
 
   async function savePhoto(reviewedPhoto: CapturedPhoto) {
-    await onAdd(reviewedPhoto);
+    ownedPhoto.current = null;
+    try {
+      await onAdd(reviewedPhoto);
+    } catch (error) {
+      ownedPhoto.current = reviewedPhoto;
+      throw error;
+    }
     setPhoto(null);
     setIsCameraOpen(false);
   }

@@ -17,7 +17,7 @@ export function LowStorageWarning() {
     <Banner
       tone="warning"
       title="Storage is nearly full"
-      message={`Only ${formatByteCount(freeByteCount)} is free, so photos may not save. Free up space on this device.`}
+      message={`Only ${formatByteCount(freeByteCount)} is left. Free up space.`}
     />
   );
 }
@@ -32,7 +32,7 @@ export function CaptureWarnings({isLocationDenied}: {isLocationDenied: boolean})
           tone="warning"
           icon="location-outline"
           title="Location is off for Dewmark"
-          message="You can still take photos, but they will not show where they were taken."
+          message="Photos will save without a position."
           action={{label: 'Open settings', onPress: links.openAppSettings}}
         />
       )}
