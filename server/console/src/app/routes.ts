@@ -1,12 +1,14 @@
 import type {RouteObject} from 'react-router';
 import {authRoutes, RequireSession} from '@/features/auth';
+import {importRoutes} from '@/features/imports';
+import {propertyListRoutes} from '@/features/properties';
 import {settingsRoutes} from '@/features/settings';
 import {userRoutes} from '@/features/users';
 import {LoadingState} from '@/ui';
 import {AppShell} from './AppShell';
 import {NotFoundPage, RequireAdmin, RouteErrorPage} from './FallbackPages';
 
-const LEAD_ROUTES: RouteObject[] = [];
+const LEAD_ROUTES: RouteObject[] = [...propertyListRoutes, ...importRoutes];
 const ADMIN_ROUTES: RouteObject[] = [...userRoutes, ...settingsRoutes];
 
 const PAGE_ROUTE: RouteObject = {
