@@ -7,6 +7,7 @@ import {eventRoutes} from './modules/events/routes';
 import {healthRoutes} from './modules/health/routes';
 import {importRoutes} from './modules/imports/routes';
 import {organisationRoutes} from './modules/organisations/routes';
+import {overviewRoutes} from './modules/overview/routes';
 import {photoRoutes} from './modules/photos/routes';
 import {propertyRoutes} from './modules/properties/routes';
 import {sealRoutes} from './modules/seals/routes';
@@ -31,4 +32,5 @@ export const ROUTES: Record<string, Route[]> = {
   Sync: syncRoutes,
   Documents: documentRoutes,
   Imports: importRoutes,
+  Overview: overviewRoutes,
 };

@@ -12,9 +12,11 @@ import type {
 } from '@dewmark/domain';
 import type {Generated} from 'kysely';
 import type {ImportProgressRow} from '../modules/imports/queries';
+import type {DerivedColumns} from '../modules/cases/derivedColumns';
+import type {OverviewTables} from '../modules/overview/tables';
 
 /** The schema that the migrations create, in camel case. A timestamp is an ISO instant. */
-export interface Tables {
+export interface Tables extends OverviewTables {
   organisations: {
     id: string;
     orgCode: string;
@@ -83,7 +85,7 @@ export interface Tables {
     lng: number | null;
     revision: number;
   };
-  cases: {
+  cases: DerivedColumns & {
     orgId: string;
     id: string;
     uprn: string;
@@ -100,7 +102,6 @@ export interface Tables {
     clockDefaults: ClockDefaults;
     status: CaseStatus;
     emergency: boolean;
-    nextDueAt: string | null;
     revision: Generated<number>;
     createdAt: string;
     updatedAt: string;

@@ -1,6 +1,7 @@
-import {run, type Runner} from 'graphile-worker';
+import {parseCronItems, run, type Runner} from 'graphile-worker';
 import type {Context} from '../dependencies';
 import {createWorkerLogger} from '../logger';
+import {CHAIN_CHECK_SCHEDULE} from '../modules/overview/chainChecks';
 import {createTaskList} from './tasks';
 
 const CONCURRENT_JOB_COUNT = 2;
@@ -9,7 +10,7 @@ export function startWorker(context: Context): Promise<Runner> {
   return run({
     pgPool: context.pool,
     taskList: createTaskList(context),
-    parsedCronItems: [],
+    parsedCronItems: parseCronItems([CHAIN_CHECK_SCHEDULE]),
     concurrency: CONCURRENT_JOB_COUNT,
     noHandleSignals: true,
     logger: createWorkerLogger(context.logger),

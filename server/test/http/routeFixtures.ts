@@ -39,6 +39,7 @@ type Tenant = Awaited<ReturnType<typeof createTenant>>;
 
 /** The rest of a valid request, for each operation that names a resource and needs more than a path. */
 export const REQUEST_FIXTURES: Record<string, (tenant: Tenant) => RequestOptions> = {
+  assignCases: ({caseId, surveyor}) => ({body: {caseIds: [caseId], assigneeId: surveyor.id}}),
   downloadLetter: () => ({query: {isSafeToStay: 'true'}}),
   pushItems: ({caseId}) => ({body: {caseId, items: [buildEventItem()]}}),
   recordCaseEvent: () => ({body: {type: 'contactLogged', occurredAt: VISITED_AT}}),
