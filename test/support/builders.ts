@@ -85,7 +85,7 @@ export function buildReading(fields: Pick<Reading, 'roomId'> & Partial<Reading>)
   };
 }
 
-export function buildHazardScore(hazard: HazardType): HazardScore {
+function buildHazardScore(hazard: HazardType): HazardScore {
   return {
     id: hazard,
     hazard,

@@ -16,7 +16,7 @@ import {
   type SignInResult,
 } from './sessionState';
 
-/** Create one per process. Its operations run one at a time, and close a session before the next. */
+/** Create one per process. It closes one session before it opens the next. */
 export interface SessionManager {
   /** Returns the same object until the state changes. */
   getState(): SessionState;

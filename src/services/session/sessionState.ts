@@ -14,7 +14,7 @@ export type SessionState =
 export type SignInFailure =
   'invalidCredentials' | 'disabled' | 'offline' | 'rateLimited' | 'serverError';
 
-/** After a success the state is `signedIn`, or `recovery` if the user's database cannot be opened. */
+/** After a success the state is `signedIn`, or `recovery` if the database cannot be opened. */
 export type SignInResult =
   {isSuccess: true} | {isSuccess: false; failure: SignInFailure; error: ApiError};
 

@@ -81,7 +81,7 @@ function buildFilterCondition(reader: Reader, filter: CaseFilter): SqlCondition 
   return joinConditions(conditions);
 }
 
-/** Returns emergencies first, then cases by their next deadline. A negative `limit` is unlimited. */
+/** Returns emergencies first, then cases by next deadline. A negative `limit` is unlimited. */
 export async function listCaseRows(
   reader: Reader,
   filter: CaseFilter,

@@ -6,7 +6,7 @@ export interface Sql {
   query<Row = never>(statement: string, parameters?: readonly SqlValue[]): Promise<Row[]>;
 }
 
-/** Gives one task at a time the connection. A task must not wait for another task or the network. */
+/** Runs one task at a time. A task must not wait for another task or the network. */
 export interface Database {
   runExclusive<Result>(task: (sql: Sql) => Promise<Result>): Promise<Result>;
   runTransaction<Result>(task: (sql: Sql) => Promise<Result>): Promise<Result>;

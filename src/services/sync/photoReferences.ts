@@ -18,7 +18,7 @@ interface PhotoReference {
   owner: 'pending' | 'acknowledgedEvent' | 'sealedSurvey';
 }
 
-/** Maps each photo id to what refers to it. A sealed survey takes precedence over its correction. */
+/** Maps each photo id to what refers to it. A sealed survey takes precedence over a draft. */
 export function collectPhotoReferences({current, entries}: CaseView): Map<string, PhotoReference> {
   const references = new Map<string, PhotoReference>();
   for (const event of current.events) {

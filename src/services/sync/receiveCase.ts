@@ -26,7 +26,7 @@ export async function receiveCase(
   await refreshCase(transaction, copy.id);
 }
 
-/** Replaces a copy from before a restore, whatever its revision, after queuing what it alone has. */
+/** Replaces a copy from before a restore, whatever its revision, and queues what was lost. */
 export async function receiveRestoredCase(
   transaction: Transaction,
   restored: Case,

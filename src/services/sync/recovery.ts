@@ -11,7 +11,7 @@ import {getPhotoName} from './photoReferences';
 import {rebaseSurvey} from './rebaseSurvey';
 import {refreshCase} from './refreshCase';
 
-/** A refused seal is requested again at once, but waits for its backoff after this many attempts. */
+/** A refused seal is requested again at once, until this many attempts start its backoff. */
 const SEAL_ATTEMPTS_PER_RUN = 5;
 
 export function isVersionConflict({code}: Problem): boolean {
@@ -65,7 +65,7 @@ async function recoverMissingPhotos(
   await refreshCase(transaction, entry.caseId);
 }
 
-/** Resolves the server's refusal of `entry` where that needs no decision, and otherwise fails it. */
+/** Resolves the refusal of `entry` where that needs no decision, and otherwise fails it. */
 export async function recoverEntry(
   transaction: Transaction,
   entry: OutboxEntry<OutboxItem>,

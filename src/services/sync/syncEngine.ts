@@ -15,7 +15,7 @@ import {
   type SyncSummary,
 } from './syncSummary';
 
-/** Sync also runs by itself: at the start, on reconnection, shortly after an edit and on a timer. */
+/** Sync also runs by itself: at launch, on reconnection, after an edit and on a timer. */
 export interface SyncService {
   /** Returns the same object until the summary changes. */
   getSummary(): SyncSummary;

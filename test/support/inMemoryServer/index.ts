@@ -33,7 +33,7 @@ function convertToResponse(result: unknown): Response {
   return result === undefined ? new Response(null, {status: 204}) : Response.json(result);
 }
 
-/** The account, sync and photo endpoints, in memory. The contract suite keeps it like the server. */
+/** The account, sync and photo endpoints, in memory. test/contract checks their behaviour. */
 export function createInMemoryServer() {
   const tenants = new Map<string, Tenant>();
   const clock = createFakeClock();

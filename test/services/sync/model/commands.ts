@@ -7,7 +7,7 @@ import {waitUntilIdle} from '../../../support/testBed';
 import {requireValue, type TestDevice} from '../../../support/testDevice';
 import type {Scenario} from './scenario';
 
-/** A command's device and case. `choice` selects among the surveys, rooms or users it can act on. */
+/** A command's device and case. `choice` selects the survey, room or user that it acts on. */
 interface Target extends Scenario {
   device: TestDevice;
   caseDetail: CaseDetail;
