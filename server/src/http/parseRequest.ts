@@ -26,6 +26,8 @@ async function readBody(
   request: Request,
   response: Response,
 ): Promise<unknown> {
+  // RFC 9110 §8.3. Some clients send bytes with no Content-Type.
+  request.headers['content-type'] ??= 'application/octet-stream';
   const type = [...(definition.contentTypes ?? ['application/json'])];
   if (!request.is(type)) {
     const message = `Send a body with Content-Type ${type.join(' or ')}`;

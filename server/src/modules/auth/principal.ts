@@ -2,6 +2,7 @@ import {getKeys, type Role, ROLE_LABELS} from '@dewmark/domain';
 import type {Actor, User} from '../users/schemas';
 
 export const ALL_ROLES: readonly Role[] = getKeys(ROLE_LABELS);
+export const LEAD_ROLES: readonly Role[] = ['lead', 'admin'];
 
 /** On whose authority a service acts. Every query takes its `orgId` from here. */
 export interface Principal {
