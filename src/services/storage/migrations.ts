@@ -106,9 +106,12 @@ export async function migrateDatabase(database: Database): Promise<void> {
     if (version > MIGRATIONS.length) {
       throw new Error(`user_version must be at most ${MIGRATIONS.length}, received ${version}`);
     }
-    for (const statement of MIGRATIONS.slice(version).flat()) {
-      await sql.query(statement);
+    // An up-to-date database is not written to, so it also opens when the disk is full.
+    for (const [index, statements] of MIGRATIONS.slice(version).entries()) {
+      for (const statement of statements) {
+        await sql.query(statement);
+      }
+      await sql.query(`PRAGMA user_version = ${version + index + 1}`);
     }
-    await sql.query(`PRAGMA user_version = ${MIGRATIONS.length}`);
   });
 }

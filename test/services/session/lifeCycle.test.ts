@@ -99,6 +99,15 @@ describe('when the database exists and the keychain has no key', () => {
   });
 });
 
+test('opens the queued work when the disk is full', async () => {
+  const {device} = await createKilledDeviceWithQueue();
+  device.disk.failingStatementPattern = /^(INSERT|REPLACE|UPDATE|PRAGMA user_version)/;
+
+  await device.manager.restoreSession();
+
+  expect(device.getSummary().recordCount).toBe(1);
+});
+
 test('a wrong key offers recovery', async () => {
   const {device, keyName} = await createKilledDeviceWithQueue();
   device.keyStore.secrets.set(keyName, 'wrong');
