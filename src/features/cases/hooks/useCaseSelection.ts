@@ -3,6 +3,7 @@ import {useIsFocused, type CompositeScreenProps} from '@react-navigation/native'
 import {useCallback, useEffect, useState} from 'react';
 import type {StackScreenProps, TabRoutes} from '../../../app/navigation/types';
 import {useLayoutSize} from '../../../shared/hooks';
+import {useSyncSummary} from '../../sync';
 
 export type CasesScreenProps = CompositeScreenProps<
   BottomTabScreenProps<TabRoutes, 'Cases'>,
@@ -18,11 +19,13 @@ export function useCaseSelection(
   const isFocused = useIsFocused();
   const openedCaseId = route.params?.caseId;
 
-  // Set once, so that the pane does not switch to another case when the list is reordered.
-  const [defaultCaseId, setDefaultCaseId] = useState(firstCaseId);
-  if (defaultCaseId === undefined && firstCaseId !== undefined) {
+  // Fixed after the first pull, so that reordering the list does not change the pane's case.
+  const hasCompletedPull = useSyncSummary(summary => summary.hasCompletedPull);
+  const [defaultCaseId, setDefaultCaseId] = useState<string>();
+  if (hasCompletedPull && defaultCaseId === undefined && firstCaseId !== undefined) {
     setDefaultCaseId(firstCaseId);
   }
+  const selectedCaseId = isWide ? (openedCaseId ?? defaultCaseId ?? firstCaseId) : undefined;
 
   // Keeps the opened case in view when rotation removes the pane.
   useEffect(() => {
@@ -38,5 +41,12 @@ export function useCaseSelection(
     [isWide, navigation],
   );
 
-  return {isWide, selectedCaseId: isWide ? (openedCaseId ?? defaultCaseId) : undefined, openCase};
+  /** A case shown by default counts as opened once the user touches it. */
+  function openDefaultCase() {
+    if (selectedCaseId && !openedCaseId) {
+      openCase(selectedCaseId);
+    }
+  }
+
+  return {isWide, selectedCaseId, openCase, openDefaultCase};
 }

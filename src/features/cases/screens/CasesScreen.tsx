@@ -14,7 +14,10 @@ const LIST_PANE_WIDTH = 380;
 export function CasesScreen(screenProps: CasesScreenProps) {
   const styles = useStyles();
   const list = useCaseList();
-  const {isWide, selectedCaseId, openCase} = useCaseSelection(screenProps, list.rows?.[0]?.id);
+  const {isWide, selectedCaseId, openCase, openDefaultCase} = useCaseSelection(
+    screenProps,
+    list.rows?.[0]?.id,
+  );
   return (
     <TabScreen>
       <View style={styles.panes}>
@@ -23,7 +26,7 @@ export function CasesScreen(screenProps: CasesScreenProps) {
           <CaseList list={list} selectedCaseId={selectedCaseId} onOpenCase={openCase} />
         </View>
         {isWide && (
-          <View style={styles.mainPane}>
+          <View style={styles.mainPane} onTouchStart={openDefaultCase}>
             {selectedCaseId ? (
               <CaseLoader key={selectedCaseId} caseId={selectedCaseId}>
                 {caseDetail => <CaseDetailView caseDetail={caseDetail} />}
@@ -33,7 +36,7 @@ export function CasesScreen(screenProps: CasesScreenProps) {
                 icon="home-outline"
                 tone="neutral"
                 title="No case selected"
-                message="A case’s deadlines, surveys and contact log appear here."
+                message="Its deadlines and surveys will appear here."
               />
             )}
           </View>

@@ -11,6 +11,7 @@ import {StyleSheet} from 'react-native';
 import {SwitchField} from '../../../../shared/components/form';
 import {Row, Stack} from '../../../../shared/components/layout';
 import {AppText, Badge, type IconName} from '../../../../shared/components/ui';
+import {useLayoutSize} from '../../../../shared/hooks';
 import {SPACING} from '../../../../theme';
 import type {CaseSectionProps} from '../../hooks/useCaseActions';
 
@@ -26,15 +27,26 @@ const HAZARD_ICONS: Partial<Record<HazardType, IconName>> = {
 };
 
 export function CaseHeading({input: {caseRecord}, actions}: CaseSectionProps) {
+  const isCompact = useLayoutSize() === 'compact';
   const {uprn, address, reportedAt, hazardTypes, vulnerabilities, emergency, status} = caseRecord;
   const {firstLine, locality} = splitAddress(address);
   const reportDate = formatDate(convertToLondonDate(reportedAt));
+  const captions = [locality, `UPRN ${uprn}`, `Reported ${reportDate}`];
+  const title = (
+    <AppText role="heading" variant="title">
+      {firstLine}
+    </AppText>
+  );
   return (
-    <Stack gap="none">
-      <Row wrap gap="none" justify="space-between">
-        <AppText role="heading" variant="title" style={styles.title}>
-          {firstLine}
-        </AppText>
+    <Stack gap="xs">
+      {isCompact && title}
+      <Row gap="lg" align="flex-start">
+        <Stack gap="xs" flex={1}>
+          {!isCompact && title}
+          <AppText selectable variant="caption" color="secondaryText">
+            {isCompact ? captions.join('\n').trim() : joinLabelParts(...captions)}
+          </AppText>
+        </Stack>
         <SwitchField
           label="Emergency"
           tone="danger"
@@ -42,9 +54,6 @@ export function CaseHeading({input: {caseRecord}, actions}: CaseSectionProps) {
           onChange={isOn => actions.openEventForm(isOn ? 'emergencyRaised' : 'emergencyCleared')}
         />
       </Row>
-      <AppText selectable variant="caption" color="secondaryText">
-        {joinLabelParts(locality, `UPRN ${uprn}`, `Reported ${reportDate}`)}
-      </AppText>
       <Row wrap style={styles.badges}>
         <Badge label={CASE_STATUS_LABELS[status]} />
         {hazardTypes.map(type => (
@@ -64,6 +73,5 @@ export function CaseHeading({input: {caseRecord}, actions}: CaseSectionProps) {
 }
 
 const styles = StyleSheet.create({
-  title: {flexShrink: 1, marginRight: SPACING.sm},
-  badges: {marginTop: SPACING.sm},
+  badges: {marginTop: SPACING.xs},
 });

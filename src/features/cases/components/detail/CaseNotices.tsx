@@ -5,6 +5,7 @@ import {
   getActiveEvents,
   shouldPromptForAccommodation,
 } from '@dewmark/domain';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import type {CaseDetail, CaseEventDetail} from '../../../../services/session';
 import {Banner} from '../../../../shared/components/ui';
 import {UnsentEmergencyBanner} from '../../../casework';
@@ -25,6 +26,7 @@ function hasUnsentEmergency({emergency, events}: CaseDetail): boolean {
 }
 
 export function CaseNotices({input, actions}: CaseSectionProps) {
+  const navigation = useNavigation();
   const {status, syncState, events} = input.caseRecord;
   const isSyncBlocked = useSyncSummary(({isOnline, lastError}) => !isOnline || lastError !== null);
   const isSyncFailed = syncState === 'failed';
@@ -38,7 +40,11 @@ export function CaseNotices({input, actions}: CaseSectionProps) {
         <Banner
           tone="danger"
           title="A change to this case could not be sent"
-          message="It is safe on this device. The Sync tab says why, and what to do."
+          message="It is safe on this device."
+          action={{
+            label: 'See why',
+            onPress: () => navigation.dispatch(StackActions.popTo('Tabs', {screen: 'Sync'})),
+          }}
         />
       )}
       {shouldPromptForAccommodation(input) && (

@@ -6,12 +6,13 @@ import {
   formatShortDateTime,
   getActiveEvents,
   getEventPhoto,
-  joinLabelParts,
   type CaseEventRecord,
 } from '@dewmark/domain';
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {Row, Stack} from '../../../../shared/components/layout';
 import {AppText, Button, Card, DividedList, ListRow} from '../../../../shared/components/ui';
+import {SPACING} from '../../../../theme';
 import {PhotoStrip} from '../../../capture';
 import type {CaseInput} from '../../../casework';
 import type {CaseSectionProps} from '../../hooks/useCaseActions';
@@ -25,7 +26,7 @@ function ContactEntry({event, input}: {event: CaseEventRecord; input: CaseInput}
     <Stack gap="sm">
       <ListRow
         title={title}
-        subtitle={joinLabelParts(formatShortDateTime(event.occurredAt), detail)}
+        subtitle={`${formatShortDateTime(event.occurredAt)}\n${detail}`.trim()}
       />
       {photo && <PhotoStrip caseId={input.caseRecord.id} photos={[photo]} />}
     </Stack>
@@ -54,7 +55,7 @@ export function ContactLogCard({input, actions}: CaseSectionProps) {
             <ContactEntry key={event.id} event={event} input={input} />
           ))}
         </DividedList>
-        <Row wrap justify="space-between">
+        <Row wrap justify="space-between" style={styles.links}>
           <Button
             label={CASE_EVENT_ACTION_LABELS.contactLogged}
             icon="add"
@@ -73,3 +74,7 @@ export function ContactLogCard({input, actions}: CaseSectionProps) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  links: {marginBottom: -SPACING.md},
+});

@@ -1,6 +1,8 @@
 import {VULNERABILITY_LABELS, type CaseRecord} from '@dewmark/domain';
+import {StyleSheet} from 'react-native';
 import {Row, Stack} from '../../../../shared/components/layout';
 import {AppText, Badge, Button, Card} from '../../../../shared/components/ui';
+import {SPACING} from '../../../../theme';
 import {useCallPhone} from '../../../casework';
 
 export function HouseholdCard({caseRecord}: {caseRecord: CaseRecord}) {
@@ -27,9 +29,14 @@ export function HouseholdCard({caseRecord}: {caseRecord: CaseRecord}) {
             icon="call-outline"
             variant="link"
             onPress={() => callPhone(tenantPhone)}
+            style={styles.link}
           />
         )}
       </Stack>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  link: {marginBottom: -SPACING.md},
+});

@@ -44,25 +44,23 @@ function describeResult({id, kind, doneAt}: Milestone, events: CaseEventRecord[]
 }
 
 function MilestoneRow({milestone, input}: {milestone: Milestone; input: CaseInput}) {
-  const {kind, basis, doneAt} = milestone;
+  const {kind, basis} = milestone;
   const {text, tone, state} = getMilestoneDetailBadge(milestone, input.now, input.bankHolidays);
   return (
-    <StatusRow
-      title={MILESTONE_LABELS[kind]}
-      groupLabel={`${MILESTONE_LABELS[kind]}: ${MILESTONE_STATE_LABELS[state]}`}
-      caption={joinLabelParts(
-        getMilestoneCaption(milestone),
-        MILESTONE_BASIS_LABELS[basis],
-        describeResult(milestone, getActiveEvents(input.events)),
-      )}
-      leading={
-        <IconCircle
-          icon={doneAt === null ? MILESTONE_ICONS[kind] : 'checkmark'}
-          tone={state === 'pending' ? 'neutral' : tone}
-        />
-      }
-      badge={<Badge label={text} tone={tone} />}
-    />
+    <View role="group" aria-label={`${MILESTONE_LABELS[kind]}: ${MILESTONE_STATE_LABELS[state]}`}>
+      <StatusRow
+        title={MILESTONE_LABELS[kind]}
+        caption={joinLabelParts(getMilestoneCaption(milestone), MILESTONE_BASIS_LABELS[basis])}
+        note={describeResult(milestone, getActiveEvents(input.events))}
+        leading={
+          <IconCircle
+            icon={state === 'met' ? 'checkmark' : MILESTONE_ICONS[kind]}
+            tone={state === 'pending' ? 'neutral' : tone}
+          />
+        }
+        badge={<Badge label={text} tone={tone} />}
+      />
+    </View>
   );
 }
 

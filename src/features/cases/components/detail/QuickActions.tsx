@@ -3,7 +3,8 @@ import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Row} from '../../../../shared/components/layout';
 import {Button} from '../../../../shared/components/ui';
-import {listApplicableLetterTypes} from '../../../casework';
+import {SPACING} from '../../../../theme';
+import {listApplicableLetterTypes, useCallPhone} from '../../../casework';
 import type {CaseSectionProps} from '../../hooks/useCaseActions';
 import {ActionSheet, type SheetAction} from './ActionSheet';
 import {buildEventActions, MORE_MENU} from './eventMenus';
@@ -11,7 +12,14 @@ import {buildEventActions, MORE_MENU} from './eventMenus';
 export function QuickActions({input, actions}: CaseSectionProps) {
   const navigation = useNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const caseId = input.caseRecord.id;
+  const callPhone = useCallPhone();
+  const {id: caseId, tenantPhone} = input.caseRecord;
+  const editAction: SheetAction = {
+    label: 'Edit case',
+    description: 'Address, report, household and appointment',
+    icon: 'create-outline',
+    onPress: () => navigation.navigate('EditCase', {caseId}),
+  };
   const lettersAction: SheetAction = {
     label: 'Letters to the tenant',
     description: 'The summary, safety advice and updates',
@@ -20,6 +28,16 @@ export function QuickActions({input, actions}: CaseSectionProps) {
   };
   return (
     <Row wrap>
+      {tenantPhone !== '' && (
+        <Button
+          label="Call"
+          accessibilityLabel="Call the tenant"
+          icon="call-outline"
+          variant="secondary"
+          onPress={() => callPhone(tenantPhone)}
+          style={styles.button}
+        />
+      )}
       {actions.recordableEventTypes.includes('accessAttempted') && (
         <Button
           label="No access"
@@ -29,14 +47,6 @@ export function QuickActions({input, actions}: CaseSectionProps) {
           style={styles.button}
         />
       )}
-      <Button
-        label="Edit"
-        accessibilityLabel="Edit case"
-        icon="create-outline"
-        variant="secondary"
-        onPress={() => navigation.navigate('EditCase', {caseId})}
-        style={styles.button}
-      />
       <Button
         label="More"
         accessibilityLabel="More actions"
@@ -49,6 +59,7 @@ export function QuickActions({input, actions}: CaseSectionProps) {
         <ActionSheet
           title="More actions"
           actions={[
+            editAction,
             ...(listApplicableLetterTypes(input).length > 0 ? [lettersAction] : []),
             ...buildEventActions(MORE_MENU, actions),
           ]}
@@ -60,5 +71,5 @@ export function QuickActions({input, actions}: CaseSectionProps) {
 }
 
 const styles = StyleSheet.create({
-  button: {flexGrow: 1},
+  button: {flexGrow: 1, paddingHorizontal: SPACING.sm},
 });

@@ -9,15 +9,15 @@ const MAX_LINE_COUNT = 4;
 interface StatusRowProps {
   title: string;
   caption: string;
-  groupLabel?: string;
+  note?: string | null;
   leading?: ReactNode;
   badge: ReactNode;
 }
 
 /** Unlike `ListRow`, the caption runs under the badge, and a wide badge wraps under the title. */
-export function StatusRow({title, caption, groupLabel, leading, badge}: StatusRowProps) {
+export function StatusRow({title, caption, note, leading, badge}: StatusRowProps) {
   return (
-    <Row gap="md" role="group" aria-label={groupLabel} style={styles.row}>
+    <Row gap="md" style={styles.row}>
       {leading}
       <Stack gap="none" flex={1}>
         <Row wrap gap="none" justify="space-between" style={styles.titleRow}>
@@ -29,6 +29,11 @@ export function StatusRow({title, caption, groupLabel, leading, badge}: StatusRo
         <AppText variant="caption" color="secondaryText" numberOfLines={MAX_LINE_COUNT}>
           {caption}
         </AppText>
+        {note ? (
+          <AppText variant="label" numberOfLines={MAX_LINE_COUNT}>
+            {note}
+          </AppText>
+        ) : null}
       </Stack>
     </Row>
   );

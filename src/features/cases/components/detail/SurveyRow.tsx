@@ -3,12 +3,14 @@ import {
   formatCount,
   formatShortDate,
   joinLabelParts,
-  SURVEY_STATUS_LABELS,
   type SurveyRecord,
 } from '@dewmark/domain';
 import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
 import type {SurveyDetail} from '../../../../services/session';
-import {Badge, Touchable} from '../../../../shared/components/ui';
+import {AppText, Touchable} from '../../../../shared/components/ui';
+import {createThemedStyles, RADIUS} from '../../../../theme';
+import {SurveyStatusBadge} from '../../../audit';
 import {StatusRow} from './StatusRow';
 
 function describeContents({rooms, readings, photos}: SurveyRecord): string {
@@ -20,6 +22,7 @@ function describeContents({rooms, readings, photos}: SurveyRecord): string {
 }
 
 export function SurveyRow({survey: {id, version, status, record}}: {survey: SurveyDetail}) {
+  const styles = useStyles();
   const navigation = useNavigation();
   const routeName = status === 'draft' ? 'SurveyWizard' : 'SurveyReport';
   const startDate = formatShortDate(convertToLondonDate(record.startedAt));
@@ -28,9 +31,26 @@ export function SurveyRow({survey: {id, version, status, record}}: {survey: Surv
       <StatusRow
         title={record.parentId === null ? `Survey of ${startDate}` : 'Correction'}
         caption={record.correctionReason ?? describeContents(record)}
-        leading={<Badge label={`v${version}`} />}
-        badge={<Badge label={SURVEY_STATUS_LABELS[status]} />}
+        leading={
+          <View style={styles.versionChip}>
+            <AppText variant="captionStrong" color="neutral">{`v${version}`}</AppText>
+          </View>
+        }
+        badge={<SurveyStatusBadge status={status} />}
       />
     </Touchable>
   );
 }
+
+const useStyles = createThemedStyles(colors =>
+  StyleSheet.create({
+    versionChip: {
+      minWidth: 32,
+      minHeight: 32,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: RADIUS.pill,
+      backgroundColor: colors.neutralFill,
+    },
+  }),
+);

@@ -1,8 +1,8 @@
 import {Stack} from '../../../../shared/components/layout';
 import {AppText, Card, DividedList, IconCircle, ListRow} from '../../../../shared/components/ui';
+import {ReviewBanner, ReviewButtons} from '../../../audit';
 import {useLastSealedSurvey} from '../../hooks/propertyQueries';
 import type {CaseSectionProps} from '../../hooks/useCaseActions';
-import {SurveyReview} from './SurveyReview';
 import {SurveyRow} from './SurveyRow';
 
 export function SurveysCard({input, actions}: CaseSectionProps) {
@@ -17,8 +17,9 @@ export function SurveysCard({input, actions}: CaseSectionProps) {
           <Stack key={survey.id} gap="sm">
             <SurveyRow survey={survey} />
             {survey.isNewestVersion && (
-              <SurveyReview survey={survey} input={input} actions={actions} />
+              <ReviewBanner survey={survey} caseDetail={input.caseRecord} />
             )}
+            <ReviewButtons survey={survey} caseDetail={input.caseRecord} />
           </Stack>
         ))}
         {canStartSurvey && lastSealedSurvey && (

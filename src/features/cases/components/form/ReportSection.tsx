@@ -6,7 +6,7 @@ import type {CaseFormState} from '../../hooks/useCaseForm';
 
 export function ReportSection({form: {control}}: {form: CaseFormState}) {
   return (
-    <Card title="Report" subtitle="Deadlines count from when the landlord was first told.">
+    <Card title="Report" subtitle="Deadlines count from the first report.">
       <Controller
         control={control}
         name="reportedAt"

@@ -1,6 +1,7 @@
-import {FlashList} from '@shopify/flash-list';
-import {useState} from 'react';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {useEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {CaseRow} from '../../../../services/session';
 import {Stack} from '../../../../shared/components/layout';
 import {useContentInsets, useLayoutSize, useSession} from '../../../../shared/hooks';
 import {SPACING} from '../../../../theme';
@@ -24,6 +25,12 @@ export function CaseList({list, selectedCaseId, onOpenCase}: CaseListProps) {
   const columnCount = useLayoutSize() === 'medium' ? 2 : 1;
   const paddingBottom = useContentInsets().bottom + SPACING.lg;
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const listRef = useRef<FlashListRef<CaseRow>>(null);
+
+  // The count tiles are outside the list, so they can change the filters while it is scrolled.
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [list.filters]);
 
   async function refreshCases() {
     setIsRefreshing(true);
@@ -33,6 +40,7 @@ export function CaseList({list, selectedCaseId, onOpenCase}: CaseListProps) {
 
   return (
     <FlashList
+      ref={listRef}
       data={list.rows}
       keyExtractor={caseRow => caseRow.id}
       numColumns={columnCount}

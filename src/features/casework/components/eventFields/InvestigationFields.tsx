@@ -1,6 +1,7 @@
 import {
   OUTCOME_LABELS,
   suggestWorkItems,
+  WORK_BY_HAZARD,
   type InvestigationDraft,
   type WorkSuggestion,
 } from '@dewmark/domain';
@@ -17,12 +18,15 @@ import {HazardField} from '../fields/HazardField';
 import {WorkItemsField} from '../fields/WorkItemsField';
 import type {EventFieldsProps} from './types';
 
+/** A survey that lists work has already had its suggestions accepted or declined. */
 function listWorkSuggestions(draft: InvestigationDraft, input: CaseInput): WorkSuggestion[] {
-  if (draft.outcome === 'noHazard') {
+  const survey = findSurveyRecord(input, draft.surveyId);
+  if (draft.outcome === 'noHazard' || (survey && survey.conclusion.workItems.length > 0)) {
     return [];
   }
-  const survey = findSurveyRecord(input, draft.surveyId);
-  return survey ? suggestWorkItems(survey) : [];
+  return survey
+    ? suggestWorkItems(survey)
+    : draft.hazardTypes.flatMap(type => WORK_BY_HAZARD[type] ?? []);
 }
 
 export function InvestigationFields(props: EventFieldsProps<'investigationCompleted'>) {

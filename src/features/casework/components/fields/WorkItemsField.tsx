@@ -67,6 +67,7 @@ export function WorkItemsField({
           <Divider />
         </Fragment>
       ))}
+      <Button label="Add work" icon="add" variant="secondary" onPress={addItem} />
       {unusedSuggestions.length > 0 && (
         <Stack gap="xs">
           <AppText variant="label">Suggested work</AppText>
@@ -81,7 +82,6 @@ export function WorkItemsField({
           ))}
         </Stack>
       )}
-      <Button label="Add work" icon="add" variant="secondary" onPress={addItem} />
       {itemToRemove && (
         <ConfirmDialog
           title="Delete this work item?"
