@@ -19,7 +19,7 @@ const WINDOW = {top: 49 * POINTS_PER_MM, height: 39 * POINTS_PER_MM, width: 80 *
 
 const STANDARD_SIZES = {sender: 20, title: 15, heading: 12, body: 11, address: 11, footer: 9};
 /** The address is for the postal service, and must still fit the window. */
-const LARGE_SIZES = {sender: 24, title: 24, heading: 20, body: 18, address: 13, footer: 16};
+const LARGE_SIZES = {sender: 24, title: 24, heading: 20, body: 18, address: 14, footer: 16};
 
 type LetterStyles = Record<keyof typeof STANDARD_SIZES, TextStyle>;
 
@@ -77,22 +77,23 @@ function createBodyLine({type, text}: BodyLine, {heading, body}: LetterStyles): 
   }
 }
 
-function createBody(body: string, styles: LetterStyles): Block[] {
+function createBody(lines: BodyLine[], styles: LetterStyles): Block[] {
   const gaps = {heading: 0, paragraph: styles.body.size * 0.6, item: styles.body.size * 0.3};
-  return parseLetterBody(body).flatMap((line, index, lines) => {
+  return lines.flatMap((line, index) => {
     const gap = lines[index - 1]?.type === 'heading' ? 1 : gaps[line.type];
     return [...keepWithNext([createSpacer(gap)]), ...createBodyLine(line, styles)];
   });
 }
 
 function createLetterBlocks(parts: LetterParts, styles: LetterStyles): Block[] {
-  const body = createBody(parts.body, styles);
+  const lines = parseLetterBody(parts.body);
+  const lastSectionIndex = lines.findLastIndex(line => line.type === 'heading');
   return [
     ...createOpening(parts, styles),
-    ...body.slice(0, -1),
-    // The closing never stands alone on a page.
+    ...createBody(lines.slice(0, lastSectionIndex), styles),
+    // The contact details stay on one page, with the closing.
     ...keepWithNext([
-      ...body.slice(-1),
+      ...createBody(lines.slice(lastSectionIndex), styles),
       createSpacer(styles.body.size * 1.2),
       ...createText(parts.valediction, styles.body, TEXT_WIDTH),
     ]),

@@ -43,7 +43,7 @@ function createMasthead({documentName, organisationName, address}: DocumentIdent
     ...createText(locality, DETAIL_STYLE),
     createSpacer(20),
   ]);
-  const background = createRectangle(PAGE_WIDTH, TOP_MARGIN + height, COLORS.header);
+  const background = createRectangle(Math.ceil(PAGE_WIDTH), TOP_MARGIN + height, COLORS.header);
   return {
     height,
     shapes: [{...background, x: -SIDE_MARGIN, y: -TOP_MARGIN}, ...shapes, ...createBrandShapes()],

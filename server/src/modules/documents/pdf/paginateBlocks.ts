@@ -1,5 +1,8 @@
 import {type Block, sumHeights} from './blocks';
 
+/** Keeping a group that is taller than this fraction of a page whole would leave a large gap. */
+const MAX_GROUP_FRACTION = 0.55;
+
 function groupKeptBlocks(blocks: Block[]): Block[][] {
   const groups: Block[][] = [];
   for (const block of blocks) {
@@ -13,21 +16,20 @@ function groupKeptBlocks(blocks: Block[]): Block[][] {
   return groups;
 }
 
-/** Returns `group` without its leading spacers, under the header of its table if it has one. */
+/** Returns `group` under the header of its table, or otherwise without its leading spacers. */
 function startPage(group: Block[]): Block[] {
-  const firstBlock = group.find(block => block.shapes.length > 0);
-  if (!firstBlock) {
-    return [];
+  const header = group[0]?.repeatedHeader;
+  if (header) {
+    return [header, ...group];
   }
-  const blocks = group.slice(group.indexOf(firstBlock));
-  return firstBlock.repeatedHeader ? [firstBlock.repeatedHeader, ...blocks] : blocks;
+  const contentIndex = group.findIndex(block => block.shapes.length > 0);
+  return contentIndex === -1 ? [] : group.slice(contentIndex);
 }
 
 /** Distributes `blocks` over pages that each hold `pageHeight` points. */
 export function paginateBlocks(blocks: Block[], pageHeight: number): Block[][] {
-  // Keeping a taller group whole would leave a page more than half empty, or overflow the next.
   const groups = groupKeptBlocks(blocks).flatMap(group =>
-    sumHeights(group) > pageHeight / 2 ? group.map(block => [block]) : [group],
+    sumHeights(group) > pageHeight * MAX_GROUP_FRACTION ? group.map(block => [block]) : [group],
   );
   const pages: Block[][] = [];
   let page: Block[] = [];

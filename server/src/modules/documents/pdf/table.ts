@@ -10,7 +10,7 @@ import {
 import {createRule, createText} from './elements';
 import {COLORS, CONTENT_WIDTH, TEXT_STYLES} from './theme';
 
-export const COLUMN_GAP = 8;
+export const COLUMN_GAP = 10;
 const ROW_PADDING = 5;
 
 export interface Column<Row> {

@@ -1,8 +1,10 @@
 import {
+  DECISION_SUPPORT_NOTICE,
   type DescribedItem,
   type DescribedSection,
   formatNumber,
   formatQuantity,
+  LIMITS,
   type SurveyRecord,
   type SurveySectionId,
 } from '@dewmark/domain';
@@ -59,34 +61,56 @@ function createOutcomeBanner(conclusion: DescribedItem | undefined): Block {
       );
 }
 
-/** The description of the work, which is the only long field, replaces the title "Work item N". */
+function createHazardSummary(hazards: DescribedItem[]): Block[] {
+  if (hazards.length === 0) {
+    return [];
+  }
+  const results = hazards.map(item => ({
+    ...item,
+    fields: item.fields.filter(field => field.isGenerated),
+  }));
+  return [
+    ...createSubheading('Hazards assessed', {
+      label: DECISION_SUPPORT_NOTICE.label,
+      tone: 'neutral',
+    }),
+    ...createItemTable(results, {titleLabel: 'Hazard', statusLabel: 'Band'}),
+  ];
+}
+
+/** A description that is short enough for a title replaces "Work item N". */
 function promoteDescription(item: DescribedItem): DescribedItem {
+  const description = item.fields.find(
+    ({isLongText, value}) => isLongText && value.length <= LIMITS.nameLength,
+  );
   return {
     ...item,
-    title: item.fields.find(field => field.isLongText)?.value ?? item.title,
-    fields: item.fields.filter(field => !field.isLongText),
+    title: description?.value ?? item.title,
+    fields: item.fields.filter(field => field !== description),
   };
 }
 
-function createTitledTable(title: string, items: DescribedItem[], titleLabel: string): Block[] {
-  return items.length === 0
-    ? []
-    : [...createSubheading(title), ...createItemTable(items, {titleLabel, statusLabel: 'Band'})];
+function createWorks(works: DescribedItem[]): Block[] {
+  if (works.length === 0) {
+    return [];
+  }
+  return [
+    ...createSubheading('Recommended works'),
+    ...createItemTable(works.map(promoteDescription), {titleLabel: 'Work'}),
+  ];
 }
 
 /** The first page: the outcome, its causes and reasons, the hazard bands and the works. */
 export function createFindings(survey: SurveyRecord, sections: DescribedSection[]): Block[] {
   const [conclusion] = getSectionItems(sections, 'conclusion');
-  const hazards = getSectionItems(sections, 'hazards').map(item => ({...item, fields: []}));
-  const works = getSectionItems(sections, 'works').map(promoteDescription);
   const groups = [
     joinWithGap([[createOutcomeBanner(conclusion)], createMetrics(survey)], 8),
     ...(conclusion?.fields ?? []).map(({label, value}) => [
       ...createSubheading(label),
       ...createText(value, TEXT_STYLES.body),
     ]),
-    createTitledTable('Hazards assessed', hazards, 'Hazard'),
-    createTitledTable('Recommended works', works, 'Work'),
+    createHazardSummary(getSectionItems(sections, 'hazards')),
+    createWorks(getSectionItems(sections, 'works')),
   ];
   return [...createHeading('Findings'), ...joinWithGap(groups, 14)];
 }

@@ -10,16 +10,19 @@ import {convertToPrintableText, measureText} from '../pdf/fonts';
 import {type Column, createRow, createTable} from '../pdf/table';
 import {COLORS, TEXT_STYLES} from '../pdf/theme';
 
-/** Divided by the number of columns, this caps each one and so leaves room for the titles. */
-const COLUMN_WIDTH_BUDGET = 520;
-const MIN_COLUMN_WIDTH_CAP = 64;
+/** Divided by the number of value columns, these bound each one. The titles take the rest. */
+const MIN_TOTAL_WIDTH = 220;
+const MAX_TOTAL_WIDTH = 500;
+/** Fits the longest word of any status. */
+const WRAPPED_BADGE_WIDTH = 62;
 
 export type PhotoNumbers = ReadonlyMap<string, number>;
 
 export interface TableOptions {
   titleLabel: string;
-  /** The label of the status column, which replaces any field with the same label. */
   statusLabel?: string;
+  /** Fields that the report shows elsewhere. */
+  omittedLabels?: string[];
   /** An item with no parent is a heading for the items that follow it. */
   isGrouped?: boolean;
 }
@@ -49,27 +52,36 @@ function listFieldLabels(items: DescribedItem[]): string[] {
   return [...new Set(labelLists.flat())];
 }
 
-function fitColumn(label: string, cellWidths: number[], maxWidth: number): number {
+function fitColumn(
+  label: string,
+  cellWidths: number[],
+  minWidth: number,
+  maxWidth: number,
+): number {
   const wordWidths = label.split(' ').map(word => measureText(word, TEXT_STYLES.columnLabel));
-  return Math.ceil(Math.min(Math.max(...wordWidths, ...cellWidths), maxWidth));
+  return Math.ceil(Math.min(Math.max(minWidth, ...wordWidths, ...cellWidths), maxWidth));
 }
 
-function createValueColumns(items: DescribedItem[], statusLabel: string): Column<DescribedItem>[] {
-  const labels = listFieldLabels(items).filter(label => label !== statusLabel);
-  const maxWidth = Math.max(COLUMN_WIDTH_BUDGET / (labels.length + 1), MIN_COLUMN_WIDTH_CAP);
+function createValueColumns(
+  items: DescribedItem[],
+  {statusLabel = 'Result', omittedLabels = []}: TableOptions,
+): Column<DescribedItem>[] {
+  const labels = listFieldLabels(items).filter(label => !omittedLabels.includes(label));
+  const minWidth = MIN_TOTAL_WIDTH / (labels.length + 1);
+  const maxWidth = MAX_TOTAL_WIDTH / (labels.length + 1);
   const fieldColumns = labels.map((label): Column<DescribedItem> => {
     const values = items.map(item => convertToPrintableText(getValue(item, label)));
     const cellWidths = values.map(value => measureText(value, TEXT_STYLES.cell));
     return {
       label,
-      width: fitColumn(label, cellWidths, maxWidth),
+      width: fitColumn(label, cellWidths, minWidth, maxWidth),
       createCell: (item, width) => createText(getValue(item, label), TEXT_STYLES.cell, width),
     };
   });
   const badgeWidths = items.flatMap(({status}) => (status ? measureBadge(status) : []));
   const statusColumn: Column<DescribedItem> = {
     label: statusLabel,
-    width: fitColumn(statusLabel, badgeWidths, maxWidth),
+    width: fitColumn(statusLabel, badgeWidths, minWidth, Math.max(maxWidth, WRAPPED_BADGE_WIDTH)),
     createCell: ({status}, width) => (status ? createBadge(status, width) : []),
   };
   return badgeWidths.length > 0 ? [...fieldColumns, statusColumn] : fieldColumns;
@@ -96,9 +108,10 @@ function createGroupRow({title, fields}: DescribedItem, hasChildren: boolean): B
 /** Gives each short field a column, and prints long fields below their row. */
 export function createItemTable(
   items: DescribedItem[],
-  {titleLabel, statusLabel = 'Result', isGrouped = false}: TableOptions,
+  options: TableOptions,
   photoNumbers: PhotoNumbers = new Map(),
 ): Block[] {
+  const {titleLabel, isGrouped = false} = options;
   const isRow = (item?: DescribedItem) => !isGrouped || Boolean(item?.parentTitle);
   const titleColumn: Column<DescribedItem> = {
     label: titleLabel,
@@ -109,7 +122,7 @@ export function createItemTable(
       ...createText(formatPhotoReferences(item, photoNumbers), TEXT_STYLES.caption, width),
     ],
   };
-  const columns = [titleColumn, ...createValueColumns(items.filter(isRow), statusLabel)];
+  const columns = [titleColumn, ...createValueColumns(items.filter(isRow), options)];
   const rows = items.flatMap((item, index) =>
     isRow(item)
       ? createRow(columns, item, createNotes(item))

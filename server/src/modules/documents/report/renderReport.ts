@@ -10,7 +10,7 @@ import {
   type SurveySectionId,
 } from '@dewmark/domain';
 import {formatActor} from '../formatting';
-import {type Block, mergeBlocks} from '../pdf/blocks';
+import {type Block, createSpacer, keepWithNext} from '../pdf/blocks';
 import {createBrandedLayout} from '../pdf/brandedLayout';
 import {createText} from '../pdf/elements';
 import {renderPdf} from '../pdf/renderPdf';
@@ -18,10 +18,11 @@ import {
   createBanner,
   createFields,
   createHeading,
+  createPanel,
   createSubheading,
   joinWithGap,
 } from '../pdf/sections';
-import {TEXT_STYLES} from '../pdf/theme';
+import {COLORS, CONTENT_WIDTH, TEXT_STYLES} from '../pdf/theme';
 import type {DocumentSource, ReadPhoto, VerifiedSeal} from '../source';
 import {createFindings, getSectionItems} from './findings';
 import {
@@ -38,11 +39,17 @@ const FIRST_PAGE_SECTION_IDS: SurveySectionId[] = ['visit', 'conclusion', 'works
 /** Any other section lists its items one below another. */
 const SECTION_TABLES: Partial<Record<SurveySectionId, TableOptions>> = {
   propertyChecks: {titleLabel: 'Check'},
-  rooms: {titleLabel: 'Room and location', statusLabel: 'Severity', isGrouped: true},
+  rooms: {
+    titleLabel: 'Room and location',
+    statusLabel: 'Severity',
+    omittedLabels: ['Severity'],
+    isGrouped: true,
+  },
   readings: {titleLabel: 'Location'},
   moistureReadings: {titleLabel: 'Location'},
   instruments: {titleLabel: 'Type'},
   fabric: {titleLabel: 'Element and layer', isGrouped: true},
+  hazards: {titleLabel: 'Hazard', statusLabel: 'Band', omittedLabels: ['Serious hazard', 'Scale']},
   airQuality: {titleLabel: 'Location'},
   roomTemperatures: {titleLabel: 'Room'},
 };
@@ -53,11 +60,18 @@ function createSupersededBanner(seal: VerifiedSeal, versions: VerifiedSeal[]): B
   return latest === seal ? [] : [createBanner({label: 'Superseded', tone: 'danger'}, detail)];
 }
 
-function createVisitDetails(seal: VerifiedSeal, sections: DescribedSection[]): Block[] {
+/** A correction's own start time is when it was opened, so the visit is dated by the original. */
+function createVisitDetails(
+  seal: VerifiedSeal,
+  [original = seal]: VerifiedSeal[],
+  sections: DescribedSection[],
+): Block[] {
+  const visitFields = getSectionItems(sections, 'visit').flatMap(item => item.fields);
   return createFields([
     {label: 'UPRN', value: seal.uprn},
-    {label: 'Author', value: formatActor(seal.author)},
-    ...getSectionItems(sections, 'visit').flatMap(item => item.fields),
+    {label: 'Visited', value: formatDateTime(original.survey.startedAt)},
+    {label: seal === original ? 'Surveyed by' : 'Corrected by', value: formatActor(seal.author)},
+    ...visitFields.filter(field => field.label !== 'Started'),
   ]);
 }
 
@@ -96,16 +110,18 @@ function createSealSection(seal: VerifiedSeal): Block[] {
     {label: 'Seal hash (SHA-256)', value: seal.sealHash, isLongText: true},
     {label: 'Previous seal hash', value: seal.prevSealHash ?? 'None', isLongText: true},
   ]);
-  return [...createHeading('Seal', note), mergeBlocks(fields)];
+  return [...createHeading('Seal', note), ...keepWithNext([...fields, createSpacer(14)])];
 }
 
-function createStatements(): Block[] {
-  const paragraphs = [
+function createStatements(): Block {
+  const statements = [
+    'This report records what was seen and measured at the time of the visit. Times are UK local time.',
     `${DECISION_SUPPORT_NOTICE.label}. ${DECISION_SUPPORT_NOTICE.detail}`,
     INDEPENDENCE_STATEMENT,
-    'This report records what was seen and measured at the time of the visit. Times are UK local time.',
-  ].map(text => createText(text, TEXT_STYLES.cell));
-  return [...createHeading('About this report'), mergeBlocks(joinWithGap(paragraphs, 3))];
+  ];
+  return createPanel(COLORS.background, CONTENT_WIDTH, width =>
+    createText(statements.join('\n'), TEXT_STYLES.caption, width),
+  );
 }
 
 /** Every statement about the survey comes from `seal`, not from the case as it is now. */
@@ -118,7 +134,10 @@ export function renderReport(source: DocumentSource, seal: VerifiedSeal): AsyncG
     address: seal.address,
     uprn: seal.uprn,
   };
-  const opening = [createSupersededBanner(seal, versions), createVisitDetails(seal, sections)];
+  const opening = [
+    createSupersededBanner(seal, versions),
+    createVisitDetails(seal, versions, sections),
+  ];
   return renderPdf(
     createBrandedLayout(identity, [
       ...joinWithGap(opening, 12),
@@ -131,7 +150,7 @@ export function renderReport(source: DocumentSource, seal: VerifiedSeal): AsyncG
         ]),
       ...createVersionHistory(seal, versions),
       ...createSealSection(seal),
-      ...createStatements(),
+      createStatements(),
     ]),
   );
 }
