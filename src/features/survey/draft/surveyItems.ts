@@ -31,6 +31,10 @@ export type ItemKind = keyof typeof ARRAY_GETTERS;
 type ItemTypes = {[Kind in ItemKind]: ReturnType<(typeof ARRAY_GETTERS)[Kind]>[number][number]};
 export type Item<Kind extends ItemKind> = ItemTypes[Kind];
 
+const ROOM_CHILD_KINDS = ['observation', 'reading', 'moistureReading'] as const;
+export type RoomChildKind = (typeof ROOM_CHILD_KINDS)[number];
+export type ReadingKind = Exclude<RoomChildKind, 'observation'>;
+
 /** The wizard shows these before they are in the record. The first edit to one inserts it. */
 const DEFAULT_ITEMS: {[Kind in ItemKind]?: Item<Kind>[]} = {
   propertyCheck: getKeys(PROPERTY_CHECK_LABELS).map(id => createPropertyCheck({id})),
@@ -71,6 +75,13 @@ export function findItem<Kind extends ItemKind>(
 ): Item<Kind> | undefined {
   const defaultItems: Item<Kind>[] = DEFAULT_ITEMS[kind] ?? [];
   return findStoredItem(record, kind, key) ?? defaultItems.find(item => getItemKey(item) === key);
+}
+
+export function findRoomChildKind(
+  record: SurveyRecord,
+  childId?: string,
+): RoomChildKind | undefined {
+  return ROOM_CHILD_KINDS.find(kind => findStoredItem(record, kind, childId));
 }
 
 export function findPhotos(record: SurveyRecord, photoIds: readonly string[]): Item<'photo'>[] {

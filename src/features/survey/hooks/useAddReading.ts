@@ -1,9 +1,11 @@
 import {createMoistureReading, createReading} from '@dewmark/domain';
 import {useSession} from '../../../shared/hooks';
 import {insertItem} from '../draft/surveyEdits';
-import {useDraftEditor, useDraftState} from './useDraft';
+import type {ReadingKind} from '../draft/surveyItems';
+import {useDraftEditor} from './useDraft';
 import {useLimitCheck} from './useLimitCheck';
 import {useRememberedInstrument} from './useRememberedInstrument';
+import {useOpenReading} from './useSelection';
 
 const READING_KINDS = {
   reading: {field: 'readings', instrumentId: 'thermoHygrometer', createItem: createReading},
@@ -14,14 +16,14 @@ const READING_KINDS = {
   },
 } as const;
 
-/** Returns a function that adds a reading and opens it: inside its room on the Rooms step. */
-export function useAddReading(kind: keyof typeof READING_KINDS) {
+/** Returns a function that adds a reading and opens it. */
+export function useAddReading(kind: ReadingKind) {
   const {field, instrumentId, createItem} = READING_KINDS[kind];
   const {createId} = useSession();
-  const {editDraft, openStep} = useDraftEditor();
+  const {editDraft} = useDraftEditor();
   const checkLimit = useLimitCheck();
   const {rememberedInstrument} = useRememberedInstrument(instrumentId);
-  const step = useDraftState(({position}) => position.step);
+  const openReading = useOpenReading();
 
   return function addReading(roomId: string, location?: string): void {
     if (!checkLimit(field)) {
@@ -35,6 +37,6 @@ export function useAddReading(kind: keyof typeof READING_KINDS) {
         : record,
     );
     editDraft(record => insertItem(kind, createItem(record, {id, roomId, location}))(record));
-    openStep(step, step === 'rooms' ? {itemId: roomId, childId: id} : {itemId: id});
+    openReading(roomId, id);
   };
 }

@@ -2,15 +2,15 @@ import {StackActions, useNavigation, usePreventRemove} from '@react-navigation/n
 import {useState} from 'react';
 import {useBackAction} from './useBackAction';
 import {useDraftEditor, useDraftState} from './useDraft';
+import {useStoredSelection} from './useSelection';
 
 /** Closes the wizard once its edits are stored, and makes Android's Back move within it. */
 export function useCloseWizard() {
   const navigation = useNavigation();
   const {saveDraft, openStep} = useDraftEditor();
   const backAction = useBackAction();
-  const roomSelection = useDraftState(({position}) =>
-    position.step === 'rooms' ? position.selections.rooms : null,
-  );
+  const step = useDraftState(({position}) => position.step);
+  const roomSelection = useStoredSelection(step === 'rooms' ? step : null);
   const [isConfirming, setIsConfirming] = useState(false);
 
   function closeWizard() {

@@ -1,4 +1,5 @@
 import {isDeepEqual} from '@dewmark/domain';
+import {lruMemoize} from '@reduxjs/toolkit';
 import {createContext} from 'react';
 import {useSelector} from 'react-redux';
 import {useRequiredContext} from '../../../shared/hooks';
@@ -29,7 +30,9 @@ export function useDraftState<Result>(
 }
 
 export function useDraft<Result>(select: (draft: OpenDraft) => Result): Result {
-  return useDraftState(state => select(requireOpenDraft(state)));
+  // Most store updates, such as the save state and the sync summary, leave the draft as it was.
+  const memoisedSelect = lruMemoize(select);
+  return useDraftState(state => memoisedSelect(requireOpenDraft(state)));
 }
 
 /** Returns undefined once the item has been deleted. */

@@ -15,7 +15,7 @@ function describeMissingItems([firstItem, ...otherItems]: readonly MissingItem[]
   }
   return otherItems.length === 0
     ? `${firstItem.message}.`
-    : `${firstItem.message}, and ${formatCount(otherItems.length, 'more item')} above.`;
+    : `${firstItem.message}. See ${formatCount(otherItems.length, 'more item')} at the top.`;
 }
 
 export function useFinalise() {

@@ -2,15 +2,19 @@ import {useEffect} from 'react';
 import {useLayoutSize} from '../../../shared/hooks';
 import type {Selection} from '../draft/draftSlice';
 import {listItemIds, type ListStep} from '../draft/steps';
+import {findRoomChildKind} from '../draft/surveyItems';
 import {requireOpenDraft, useDraft, useDraftEditor, useDraftState} from './useDraft';
 
-/** Returns the selection of `step`, or null if there is none or its item has been deleted. */
+/** Returns the selection of `step`, without any item that has since been deleted. */
 export function useStoredSelection(step: ListStep | null): Selection | null {
   return useDraftState(state => {
     const selection = step && state.position.selections[step];
-    return selection && listItemIds(requireOpenDraft(state), step).includes(selection.itemId)
-      ? selection
-      : null;
+    const draft = requireOpenDraft(state);
+    if (!selection || !listItemIds(draft, step).includes(selection.itemId)) {
+      return null;
+    }
+    const hasChild = findRoomChildKind(draft.record, selection.childId) !== undefined;
+    return hasChild ? selection : {itemId: selection.itemId};
   });
 }
 
@@ -30,4 +34,12 @@ export function useSelection(step: ListStep): Selection | null {
   }, [openStep, step, defaultItemId]);
 
   return defaultItemId ? {itemId: defaultItemId} : selection;
+}
+
+/** Returns a function that opens a reading without leaving the Rooms or the Readings step. */
+export function useOpenReading(): (roomId: string, readingId: string) => void {
+  const {openStep} = useDraftEditor();
+  const step = useDraftState(({position}) => position.step);
+  return (roomId, readingId) =>
+    openStep(step, step === 'rooms' ? {itemId: roomId, childId: readingId} : {itemId: readingId});
 }

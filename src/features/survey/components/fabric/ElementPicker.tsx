@@ -4,36 +4,35 @@ import {
   createFabricElement,
   createLayer,
   ELEMENT_TYPE_LABELS,
-  formatQuantity,
-  joinLabelParts,
-  MATERIALS,
   suggestConstructions,
-  type Construction,
   type ElementType,
   type FabricElement,
 } from '@dewmark/domain';
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {buildOptions, ChoiceField} from '../../../../shared/components/form';
 import {Badge, DividedList, IconCircle, ListRow} from '../../../../shared/components/ui';
 import {useSession} from '../../../../shared/hooks';
 import {insertItem} from '../../draft/surveyEdits';
 import {useDraft, useDraftEditor} from '../../hooks/useDraft';
 import type {PickerProps} from '../layout/AddSheetButton';
+import {LayerStack} from './CrossSection';
+import {describeElement} from './elementRows';
 
-function describeLayers({layers}: Construction): string {
-  return joinLabelParts(
-    ...layers.map(([material, thicknessMm]) => {
-      const name = material === 'cavity' ? 'Cavity' : MATERIALS[material].name;
-      return `${name} ${formatQuantity(thicknessMm, 'mm')}`;
-    }),
-  );
-}
+const PREVIEW_SIZE = {width: 44, height: 44};
 
 export function ElementPicker({onPicked}: PickerProps) {
   const {createId} = useSession();
   const {editDraft, openStep} = useDraftEditor();
   const context = useDraft(({record}) => record.context);
   const [type, setType] = useState<ElementType>('wall');
+  const suggestions = useMemo(
+    () =>
+      suggestConstructions(type, context).map(construction => ({
+        element: createElementFromConstruction(construction, createId),
+        isTypical: construction.yearBands?.some(yearBand => yearBand === context.yearBand),
+      })),
+    [type, context, createId],
+  );
 
   function addElement(element: FabricElement) {
     editDraft(insertItem('fabricElement', element));
@@ -58,22 +57,17 @@ export function ElementPicker({onPicked}: PickerProps) {
         <ListRow
           title="Enter your own layers"
           subtitle="Start with a thickness and a conductivity"
-          leading={<IconCircle icon="create-outline" tone="brand" />}
+          leading={<IconCircle icon="create-outline" tone="brand" size={PREVIEW_SIZE.width} />}
           onPress={addCustomElement}
         />
-        {suggestConstructions(type, context).map(construction => (
+        {suggestions.map(({element, isTypical}) => (
           <ListRow
-            key={construction.name}
-            title={construction.name}
-            subtitle={describeLayers(construction)}
-            leading={<IconCircle icon="add" tone="brand" />}
-            trailing={
-              context.yearBand &&
-              construction.yearBands?.includes(context.yearBand) && (
-                <Badge label="Typical" tone="brand" />
-              )
-            }
-            onPress={() => addElement(createElementFromConstruction(construction, createId))}
+            key={element.name}
+            title={element.name}
+            subtitle={describeElement(element)}
+            leading={<LayerStack element={element} size={PREVIEW_SIZE} />}
+            trailing={isTypical && <Badge label="Typical" tone="brand" />}
+            onPress={() => addElement(element)}
           />
         ))}
       </DividedList>

@@ -23,7 +23,6 @@ export function FabricStep() {
   }
   return (
     <StepLayout
-      resultFlex={0.8}
       list={
         <StepList
           step="fabric"
@@ -38,6 +37,7 @@ export function FabricStep() {
           form: <ElementForm elementId={selection.itemId} />,
           resultSummary: <UValueSummary elementId={selection.itemId} />,
           resultDetails: <UValueDetails elementId={selection.itemId} />,
+          resultFlex: 0.8,
         }
       }
     />

@@ -14,8 +14,10 @@ import {AppText, IconCircle} from '../../../../shared/components/ui';
 import {useItem} from '../../hooks/useDraft';
 import {Caption} from '../layout/Caption';
 import {ResultSummary} from '../layout/ResultSummary';
-import {CrossSection} from './CrossSection';
+import {CrossSection, LayerStack} from './CrossSection';
 import {LayerSwatch} from './LayerFill';
+
+const PREVIEW_SIZE = {width: 160, height: 36};
 
 function findResistance(layer: FabricLayer): number | null {
   const thermalLayer = convertToThermalLayer(layer);
@@ -43,9 +45,18 @@ function ResistanceRow({leading, name, resistance}: ResistanceRowProps) {
 }
 
 export function UValueSummary({elementId}: {elementId: string}) {
-  const uValue = useItem('fabricElement', elementId)?.uValue ?? null;
-  const value = uValue === null ? null : formatNumber(uValue, 2);
-  return <ResultSummary title="Heat loss" metrics={[{label: 'U-value', value, unit: 'W/m²K'}]} />;
+  const element = useItem('fabricElement', elementId);
+  if (!element) {
+    return null;
+  }
+  const value = element.uValue === null ? null : formatNumber(element.uValue, 2);
+  return (
+    <ResultSummary
+      title="Heat loss"
+      metrics={[{label: 'U-value', value, unit: 'W/m²K'}]}
+      preview={value !== null && <LayerStack element={element} size={PREVIEW_SIZE} />}
+    />
+  );
 }
 
 export function UValueDetails({elementId}: {elementId: string}) {

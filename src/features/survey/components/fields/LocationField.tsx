@@ -4,18 +4,19 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {Chip, TextField} from '../../../../shared/components/form';
 import {Stack} from '../../../../shared/components/layout';
 import {SPACING} from '../../../../theme';
+import type {RoomChildKind} from '../../draft/surveyItems';
 import {useUpdateItem} from '../../hooks/useDraft';
 import {useLocationSuggestions} from '../../hooks/useLocationSuggestions';
 
-interface LocationFieldProps {
-  kind: 'observation' | 'reading' | 'moistureReading';
+export interface LocatedItem {
+  kind: RoomChildKind;
   itemId: string;
   roomId: string;
-  value: string;
+  location: string;
 }
 
 /** A text field with a row of chips that fill it in. */
-export const LocationField = memo(({kind, itemId, roomId, value}: LocationFieldProps) => {
+export const LocationField = memo(({kind, itemId, roomId, location: value}: LocatedItem) => {
   const updateItem = useUpdateItem(kind, itemId);
   const suggestions = useLocationSuggestions(roomId, itemId);
   return (

@@ -4,26 +4,24 @@ import {Row} from '../../../../shared/components/layout';
 import {AppText, Icon} from '../../../../shared/components/ui';
 import {useLayoutSize} from '../../../../shared/hooks';
 import {createThemedStyles, RADIUS, SPACING} from '../../../../theme';
-import {PINNED_TEXT_SCALE, PinnedNotice} from '../layout/PinnedNotice';
+import {PINNED_TEXT_SCALE} from '../layout/PinnedNotice';
 
 /** One line high, since it never scrolls out of view. */
 export function DecisionSupportBanner() {
   const styles = useStyles();
   const isCompact = useLayoutSize() === 'compact';
   return (
-    <PinnedNotice edge="top">
-      <Row style={styles.banner}>
-        <Icon name="information-circle" color="info" />
-        <AppText variant="bodyStrong" color="info" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
-          {DECISION_SUPPORT_NOTICE.label}
+    <Row style={[styles.banner, !isCompact && styles.inset]}>
+      <Icon name="information-circle" color="info" />
+      <AppText variant="bodyStrong" color="info" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+        {DECISION_SUPPORT_NOTICE.label}
+      </AppText>
+      {!isCompact && (
+        <AppText color="info" maxFontSizeMultiplier={PINNED_TEXT_SCALE} style={styles.detail}>
+          {DECISION_SUPPORT_NOTICE.detail}
         </AppText>
-        {!isCompact && (
-          <AppText color="info" maxFontSizeMultiplier={PINNED_TEXT_SCALE} style={styles.detail}>
-            {DECISION_SUPPORT_NOTICE.detail}
-          </AppText>
-        )}
-      </Row>
-    </PinnedNotice>
+      )}
+    </Row>
   );
 }
 
@@ -32,9 +30,9 @@ const useStyles = createThemedStyles(colors =>
     banner: {
       paddingHorizontal: SPACING.lg,
       paddingVertical: SPACING.sm,
-      borderRadius: RADIUS.control,
       backgroundColor: colors.infoFill,
     },
+    inset: {marginTop: SPACING.lg, marginHorizontal: SPACING.xl, borderRadius: RADIUS.control},
     detail: {flexShrink: 1},
   }),
 );

@@ -47,7 +47,6 @@ export function HazardsStep() {
     <>
       <DecisionSupportBanner />
       <StepLayout
-        resultFlex={0.6}
         list={
           <StepList
             step="hazards"

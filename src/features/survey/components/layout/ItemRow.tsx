@@ -10,23 +10,30 @@ export interface ItemSummary {
   warningIcon?: IconName;
 }
 
-function ItemAccessory({status, warningIcon}: ItemSummary) {
+function ItemStatus({status, warningIcon}: ItemSummary) {
   if (warningIcon) {
     return <Icon name={warningIcon} size={22} color="warning" />;
   }
-  return status ? (
-    <Badge label={status.label} tone={status.tone} />
-  ) : (
-    <Icon name="chevron-forward" size={18} color="secondaryText" />
-  );
+  return status && <Badge label={status.label} tone={status.tone} />;
 }
 
-export function ItemRow({item, onPress}: {item: ItemSummary; onPress?(): void}) {
+interface ItemRowProps {
+  item: ItemSummary;
+  hasChevron?: boolean;
+  onPress?(): void;
+}
+
+export function ItemRow({item, onPress, hasChevron = Boolean(onPress)}: ItemRowProps) {
   return (
     <ListRow
       title={item.title}
       subtitle={item.subtitle}
-      trailing={<ItemAccessory {...item} />}
+      trailing={
+        <>
+          <ItemStatus {...item} />
+          {hasChevron && <Icon name="chevron-forward" size={18} color="secondaryText" />}
+        </>
+      }
       onPress={onPress}
     />
   );

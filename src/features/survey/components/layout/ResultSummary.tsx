@@ -1,4 +1,5 @@
 import type {ResultStatus, StatusTone} from '@dewmark/domain';
+import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Row, Stack} from '../../../../shared/components/layout';
 import {AppText, Badge, type IconName} from '../../../../shared/components/ui';
@@ -59,10 +60,12 @@ interface ResultSummaryProps {
   title: string;
   status?: ResultStatus | null;
   metrics: readonly Metric[];
+  /** A small drawing for the pinned line, from which the full one is out of view. */
+  preview?: ReactNode;
 }
 
 /** A live result's figures: large in the result column, and on one line when pinned. */
-export function ResultSummary({title, status, metrics}: ResultSummaryProps) {
+export function ResultSummary({title, status, metrics, preview}: ResultSummaryProps) {
   const isWide = useLayoutSize() === 'wide';
   const badge = status && (
     <Badge label={status.label} tone={status.tone} icon={STATUS_ICONS[status.tone]} />
@@ -71,7 +74,8 @@ export function ResultSummary({title, status, metrics}: ResultSummaryProps) {
     return (
       <Row gap="md" style={styles.pinnedRow}>
         <MetricRow metrics={metrics} variant="heading" />
-        {badge}
+        {preview}
+        {badge && <Row style={styles.pinnedBadge}>{badge}</Row>}
       </Row>
     );
   }
@@ -92,7 +96,8 @@ const styles = StyleSheet.create({
   // Each row is as tall as its tallest badge, so that nothing moves when one appears.
   titleRow: {minHeight: 26},
   pinnedRow: {minHeight: 44},
-  metrics: {flexGrow: 1, maxWidth: '100%'},
+  pinnedBadge: {maxWidth: '54%'},
+  metrics: {flexGrow: 1, flexShrink: 1},
   metric: {flexGrow: 1},
   unit: {letterSpacing: 0},
 });

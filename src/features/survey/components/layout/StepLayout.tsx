@@ -5,6 +5,8 @@ import {Card} from '../../../../shared/components/ui';
 import {useLayoutSize, useScreenPadding} from '../../../../shared/hooks';
 import {SPACING} from '../../../../theme';
 
+const DEFAULT_RESULT_FLEX = 0.6;
+
 export interface StepDetail {
   /** Identifies the item. Another key resets the form's state and scroll position. */
   key: string;
@@ -13,30 +15,37 @@ export interface StepDetail {
   resultSummary?: ReactNode;
   /** The drawing and explanation: under the summary in a wide window, and else under the form. */
   resultDetails: ReactNode;
+  /** The width of the result column relative to the form's. */
+  resultFlex?: number;
 }
 
 interface StepLayoutProps {
   list: ReactNode;
   detail: StepDetail | null;
-  /** The width of the result column relative to the form's. */
-  resultFlex?: number;
 }
 
 /**
  * List, form and result in three columns, two or one, where the form covers the list. The form has
  * the same position in the tree at every size, so it keeps its state when the window rotates.
  */
-export function StepLayout({list, detail, resultFlex = 0.85}: StepLayoutProps) {
+export function StepLayout({list, detail}: StepLayoutProps) {
   const size = useLayoutSize();
   const isWide = size === 'wide';
+  const isListCovered = size === 'compact' && detail !== null;
   const paddingHorizontal = useScreenPadding() - SPACING.sm;
   return (
     <View style={[styles.columns, {paddingHorizontal}]}>
-      {(size !== 'compact' || !detail) && <View style={listStyles[size]}>{list}</View>}
+      <View
+        aria-hidden={isListCovered}
+        style={isListCovered ? styles.coveredList : listStyles[size]}>
+        {list}
+      </View>
       {detail && (
         <View key={detail.key} style={styles.form}>
           {!isWide && detail.resultSummary && (
-            <Card style={styles.pinnedSummary}>{detail.resultSummary}</Card>
+            <Card style={size === 'compact' ? styles.summaryBar : styles.summaryCard}>
+              {detail.resultSummary}
+            </Card>
           )}
           <ScrollContent contentContainerStyle={COLUMN_PADDING}>
             {detail.form}
@@ -45,7 +54,7 @@ export function StepLayout({list, detail, resultFlex = 0.85}: StepLayoutProps) {
         </View>
       )}
       {detail && isWide && (
-        <View style={{flex: resultFlex}}>
+        <View style={{flex: detail.resultFlex ?? DEFAULT_RESULT_FLEX}}>
           <ScrollContent contentContainerStyle={COLUMN_PADDING}>
             <Card style={styles.result}>
               {detail.resultSummary}
@@ -75,7 +84,16 @@ const styles = StyleSheet.create({
   columns: {flex: 1, flexDirection: 'row'},
   form: {flex: 1},
   result: {gap: SPACING.lg},
-  pinnedSummary: {
+  // Still laid out, so that it keeps its scroll position.
+  coveredList: {position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none'},
+  summaryBar: {
+    marginHorizontal: -SPACING.sm,
+    paddingVertical: SPACING.sm,
+    borderWidth: 0,
+    borderBottomWidth: 1,
+    borderRadius: 0,
+  },
+  summaryCard: {
     zIndex: 1,
     marginTop: SPACING.lg,
     marginBottom: -SPACING.sm,

@@ -3,6 +3,7 @@ import {memo} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {Stack} from '../../../../shared/components/layout';
 import {AppText, SelectableCard} from '../../../../shared/components/ui';
+import {useLayoutSize} from '../../../../shared/hooks';
 import {SPACING} from '../../../../theme';
 import type {OpenDraft} from '../../draft/draftSlice';
 import type {ListStep} from '../../draft/steps';
@@ -23,6 +24,7 @@ interface StepListItemProps {
 
 const StepListItem = memo(({step, row, isFirstInGroup}: StepListItemProps) => {
   const {openStep} = useDraftEditor();
+  const isCompact = useLayoutSize() === 'compact';
   const isSelected = useDraftState(({position}) => position.selections[step]?.itemId === row.id);
   return (
     <Stack gap="sm" style={styles.item}>
@@ -35,7 +37,7 @@ const StepListItem = memo(({step, row, isFirstInGroup}: StepListItemProps) => {
         isSelected={isSelected}
         onPress={() => openStep(step, {itemId: row.id})}
         style={styles.card}>
-        <ItemRow item={row} />
+        <ItemRow item={row} hasChevron={isCompact} />
       </SelectableCard>
     </Stack>
   );

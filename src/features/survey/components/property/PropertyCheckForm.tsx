@@ -8,6 +8,7 @@ import {ItemPhotos} from '../fields/ItemPhotos';
 import {NoteField} from '../fields/NoteField';
 import {OptionalChoiceField} from '../fields/OptionalChoiceField';
 import {describePreviousText, PreviousVisit} from '../fields/PreviousVisit';
+import {Caption} from '../layout/Caption';
 
 export function PropertyCheckForm({checkId}: {checkId: PropertyCheckId}) {
   const check = useItem('propertyCheck', checkId);
@@ -21,18 +22,20 @@ export function PropertyCheckForm({checkId}: {checkId: PropertyCheckId}) {
     return null;
   }
   const label = PROPERTY_CHECK_LABELS[checkId];
+  const previousResult = describePreviousText(
+    previous?.result && CHECK_RESULT_LABELS[previous.result],
+  );
   const isExpanded =
     wasExpanded || check.result === 'defective' || check.note !== '' || check.photoIds.length > 0;
 
   return (
     <Stack role="group" aria-label={`${label} check`}>
       <Divider />
-      <Row gap="none">
+      <Row gap="none" align="flex-end">
         <OptionalChoiceField
           flex={1}
           label={label}
           labels={CHECK_RESULT_LABELS}
-          hint={describePreviousText(previous?.result && CHECK_RESULT_LABELS[previous.result])}
           value={check.result}
           onChange={result => updateCheck({result})}
         />
@@ -45,6 +48,7 @@ export function PropertyCheckForm({checkId}: {checkId: PropertyCheckId}) {
           />
         )}
       </Row>
+      {previousResult !== undefined && <Caption>{previousResult}</Caption>}
       {isExpanded && (
         <>
           <NoteField

@@ -1,6 +1,7 @@
 import {getKeys, PROPERTY_CHECK_LABELS} from '@dewmark/domain';
 import {ScrollContent, TwoColumns} from '../../../../shared/components/layout';
 import {Banner, Card} from '../../../../shared/components/ui';
+import {useLayoutSize} from '../../../../shared/hooks';
 import {useDraft} from '../../hooks/useDraft';
 import {CorrectionBanner} from '../wizard/CorrectionBanner';
 import {DiscardDraftButton} from '../wizard/DiscardDraftButton';
@@ -8,6 +9,7 @@ import {ContextForm} from './ContextForm';
 import {PropertyCheckForm} from './PropertyCheckForm';
 
 export function PropertyStep() {
+  const isWide = useLayoutSize() === 'wide';
   const isRevisit = useDraft(({record}) => record.previousSurveyId !== null && !record.parentId);
   return (
     <ScrollContent>
@@ -20,10 +22,10 @@ export function PropertyStep() {
         />
       )}
       <TwoColumns
-        leftFlex={1.05}
+        leftFlex={isWide ? 1.6 : 1}
         left={<ContextForm />}
         right={
-          <Card title="Exterior and services" subtitle="Optional. A defect suggests work later on.">
+          <Card title="Exterior and services" subtitle="Optional. Defects become suggested works.">
             {getKeys(PROPERTY_CHECK_LABELS).map(checkId => (
               <PropertyCheckForm key={checkId} checkId={checkId} />
             ))}

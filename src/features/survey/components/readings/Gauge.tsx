@@ -25,7 +25,7 @@ function SurfaceMarker({gauge}: {gauge: CondensationGauge}) {
 
 function Boundary({tempC, label}: {tempC: number; label: string}) {
   return (
-    <Stack gap="none" flex={1}>
+    <Stack gap="none" style={styles.boundary}>
       <AppText variant="captionStrong" color="secondaryText" align="center">
         {formatTemperature(tempC)}
       </AppText>
@@ -46,13 +46,14 @@ export function Gauge({gauge}: {gauge: CondensationGauge | null}) {
       <View style={styles.bar}>
         {getKeys(SURFACE_ZONES).map(zone => {
           const {label, tone} = SURFACE_ZONES[zone];
-          const isCurrent = zone === gauge?.zone;
-          const backgroundColor = isCurrent ? colors[tone] : colors[`${tone}Fill`];
+          const backgroundColor = colors[`${tone}Fill`];
+          const borderColor = zone === gauge?.zone ? colors[tone] : backgroundColor;
           return (
-            <View key={zone} style={[styles.zone, {backgroundColor}]}>
+            <View key={zone} style={[styles.zone, {backgroundColor, borderColor}]}>
               <AppText
                 variant="captionStrong"
-                color={isCurrent ? 'onSolid' : tone}
+                color={tone}
+                style={styles.zoneLabel}
                 numberOfLines={1}
                 adjustsFontSizeToFit>
                 {label}
@@ -62,7 +63,7 @@ export function Gauge({gauge}: {gauge: CondensationGauge | null}) {
         })}
       </View>
       {gauge && (
-        <Row gap="none" align="flex-start" style={styles.boundaries}>
+        <Row gap="none" align="flex-start" justify="center">
           <Boundary tempC={gauge.dewPointC} label="Dew point" />
           <Boundary tempC={gauge.minSurfaceTempC} label="80% surface RH" />
         </Row>
@@ -74,7 +75,8 @@ export function Gauge({gauge}: {gauge: CondensationGauge | null}) {
 const styles = StyleSheet.create({
   marker: {width: MARKER_SIZE, marginLeft: -MARKER_SIZE / 2, marginBottom: -SPACING.sm},
   bar: {flexDirection: 'row', gap: 2},
-  zone: {flex: 1, alignItems: 'center', paddingVertical: 5, borderRadius: 6},
-  // Each label is a third of the bar wide, and centred on the edge between two zones.
-  boundaries: {width: `${200 / 3}%`, alignSelf: 'center'},
+  zone: {flex: 1, alignItems: 'center', paddingVertical: 4, borderWidth: 1.5, borderRadius: 6},
+  zoneLabel: {fontSize: 12},
+  // Each label is 40% of the bar wide, and centred on the edge between two zones.
+  boundary: {width: '40%', marginHorizontal: `${-10 / 3}%`},
 });

@@ -11,10 +11,10 @@ import {buildOptions, ChoiceField, NumberField} from '../../../../shared/compone
 import {Button, Divider} from '../../../../shared/components/ui';
 import {useAddReading} from '../../hooks/useAddReading';
 import {useDraft, useItem, useUpdateItem} from '../../hooks/useDraft';
+import {LocationCard} from '../fields/LocationCard';
 import {describePreviousValue} from '../fields/PreviousVisit';
 import {FieldRow} from '../layout/FieldRow';
 import {InstrumentCard} from './InstrumentCard';
-import {ReadingCard} from './ReadingCard';
 
 export function MoistureForm({readingId}: {readingId: string}) {
   const reading = useItem('moistureReading', readingId);
@@ -27,6 +27,7 @@ export function MoistureForm({readingId}: {readingId: string}) {
   if (!reading) {
     return null;
   }
+  const {roomId, location} = reading;
   const {range, unit} = MOISTURE_SCALES[reading.mode];
 
   function changeMode(mode: MoistureMode) {
@@ -38,7 +39,7 @@ export function MoistureForm({readingId}: {readingId: string}) {
 
   return (
     <>
-      <ReadingCard kind="moistureReading" reading={reading}>
+      <LocationCard kind="moistureReading" itemId={readingId} roomId={roomId} location={location}>
         <FieldRow>
           <NumberField
             label="Height above floor"
@@ -73,9 +74,9 @@ export function MoistureForm({readingId}: {readingId: string}) {
           label="Add another height"
           icon="add"
           variant="link"
-          onPress={() => addMoistureReading(reading.roomId, reading.location)}
+          onPress={() => addMoistureReading(roomId, location)}
         />
-      </ReadingCard>
+      </LocationCard>
       <InstrumentCard instrumentId="moistureMeter" />
     </>
   );

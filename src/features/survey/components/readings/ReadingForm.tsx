@@ -3,9 +3,9 @@ import {Button, Divider} from '../../../../shared/components/ui';
 import {useAddReading} from '../../hooks/useAddReading';
 import {useDraft, useItem} from '../../hooks/useDraft';
 import {ItemPhotos} from '../fields/ItemPhotos';
+import {LocationCard} from '../fields/LocationCard';
 import {PreviousVisit} from '../fields/PreviousVisit';
 import {InstrumentCard} from './InstrumentCard';
-import {ReadingCard} from './ReadingCard';
 import {ReadingValueFields} from './ReadingValueFields';
 
 export function ReadingForm({readingId}: {readingId: string}) {
@@ -20,7 +20,7 @@ export function ReadingForm({readingId}: {readingId: string}) {
   const {roomId, location} = reading;
   return (
     <>
-      <ReadingCard kind="reading" reading={reading}>
+      <LocationCard kind="reading" itemId={readingId} roomId={roomId} location={location}>
         <ReadingValueFields reading={reading} previous={previous} />
         <Divider />
         <ItemPhotos kind="reading" itemId={readingId} label="Photo evidence" />
@@ -34,7 +34,7 @@ export function ReadingForm({readingId}: {readingId: string}) {
           variant="link"
           onPress={() => addMoistureReading(roomId, location)}
         />
-      </ReadingCard>
+      </LocationCard>
       <InstrumentCard instrumentId="thermoHygrometer" />
     </>
   );

@@ -27,7 +27,6 @@ export function ReadingsStep() {
   }
   return (
     <StepLayout
-      resultFlex={0.92}
       list={
         <StepList
           step="readings"

@@ -1,3 +1,4 @@
+import type {ReadingKind} from '../../draft/surveyItems';
 import type {StepDetail} from '../layout/StepLayout';
 import {CondensationDetails, CondensationSummary} from './CondensationResult';
 import {MoistureForm} from './MoistureForm';
@@ -9,12 +10,13 @@ const COMPONENTS = {
   moistureReading: {Form: MoistureForm, Summary: MoistureSummary, Details: MoistureDetails},
 };
 
-export function getReadingDetail(kind: keyof typeof COMPONENTS, readingId: string): StepDetail {
+export function getReadingDetail(kind: ReadingKind, readingId: string): StepDetail {
   const {Form, Summary, Details} = COMPONENTS[kind];
   return {
     key: readingId,
     form: <Form readingId={readingId} />,
     resultSummary: <Summary readingId={readingId} />,
     resultDetails: <Details readingId={readingId} />,
+    resultFlex: 0.92,
   };
 }

@@ -1,11 +1,9 @@
 import {findPreviousObservation, getSeverityStatus, SEVERITY_LEVELS} from '@dewmark/domain';
 import {SwitchField} from '../../../../shared/components/form';
-import {Card, Divider} from '../../../../shared/components/ui';
-import {removeItem} from '../../draft/surveyEdits';
+import {Divider} from '../../../../shared/components/ui';
 import {useDraft, useItem, useUpdateItem} from '../../hooks/useDraft';
-import {DeleteButton} from '../fields/DeleteButton';
 import {ItemPhotos} from '../fields/ItemPhotos';
-import {LocationField} from '../fields/LocationField';
+import {LocationCard} from '../fields/LocationCard';
 import {NoteField} from '../fields/NoteField';
 import {describePreviousText, PreviousVisit} from '../fields/PreviousVisit';
 import {ScoreField} from '../fields/ScoreField';
@@ -27,12 +25,7 @@ export function ObservationForm({roomId, observationId}: {roomId: string; observ
   }
   const previousStatus = previous && getSeverityStatus(previous.severity);
   return (
-    <Card
-      title="Observation"
-      accessory={
-        <DeleteButton itemName="Observation" edit={removeItem('observation', observationId)} />
-      }>
-      <LocationField kind="observation" itemId={observationId} roomId={roomId} value={location} />
+    <LocationCard kind="observation" itemId={observationId} roomId={roomId} location={location}>
       <ScoreField
         label="Severity"
         hint={describePreviousText(previousStatus?.label)}
@@ -58,6 +51,6 @@ export function ObservationForm({roomId, observationId}: {roomId: string; observ
       />
       <Divider />
       <AddReadingButtons roomId={roomId} location={location} />
-    </Card>
+    </LocationCard>
   );
 }

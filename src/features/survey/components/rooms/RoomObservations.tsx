@@ -8,7 +8,7 @@ import {RoomChildList} from './RoomChildList';
 import {summariseObservation} from './roomRows';
 
 /** The observation's own form offers the rest. */
-const MAX_SUGGESTION_COUNT = 7;
+const MAX_SUGGESTION_COUNT = 6;
 
 export function RoomObservations({room}: {room: Room}) {
   const {createId} = useSession();
@@ -35,7 +35,7 @@ export function RoomObservations({room}: {room: Room}) {
             icon,
             onPress: () => addObservation(location),
           })),
-          {label: 'Somewhere else', icon: 'add', onPress: () => addObservation()},
+          {label: 'Elsewhere', icon: 'add', onPress: () => addObservation()},
         ]}
       />
     </Card>

@@ -1,6 +1,5 @@
-import type {SurveyRecord} from '@dewmark/domain';
 import type {Selection} from '../../draft/draftSlice';
-import {findStoredItem} from '../../draft/surveyItems';
+import {findRoomChildKind, type RoomChildKind} from '../../draft/surveyItems';
 import {useDraft} from '../../hooks/useDraft';
 import {useSelection} from '../../hooks/useSelection';
 import {StepIntro} from '../layout/StepIntro';
@@ -14,14 +13,10 @@ import {RoomPicker} from './RoomPicker';
 import {selectRoomRows} from './roomRows';
 import {RoomSummary} from './RoomSummary';
 
-const CHILD_KINDS = ['observation', 'reading', 'moistureReading'] as const;
-type ChildKind = (typeof CHILD_KINDS)[number];
-
-function findChildKind(record: SurveyRecord, selection: Selection | null): ChildKind | undefined {
-  return CHILD_KINDS.find(kind => findStoredItem(record, kind, selection?.childId));
-}
-
-function getRoomDetail({itemId: roomId, childId}: Selection, childKind?: ChildKind): StepDetail {
+function getRoomDetail(
+  {itemId: roomId, childId}: Selection,
+  childKind?: RoomChildKind,
+): StepDetail {
   const resultDetails = <RoomSummary roomId={roomId} />;
   if (!childId || !childKind) {
     return {key: roomId, form: <RoomForm roomId={roomId} />, resultDetails};
@@ -40,7 +35,7 @@ function getRoomDetail({itemId: roomId, childId}: Selection, childKind?: ChildKi
 export function RoomsStep() {
   const selection = useSelection('rooms');
   const hasRooms = useDraft(({record}) => record.rooms.length > 0);
-  const childKind = useDraft(({record}) => findChildKind(record, selection));
+  const childKind = useDraft(({record}) => findRoomChildKind(record, selection?.childId));
   if (!hasRooms) {
     return (
       <StepIntro
@@ -53,7 +48,6 @@ export function RoomsStep() {
   }
   return (
     <StepLayout
-      resultFlex={0.62}
       list={
         <StepList
           step="rooms"

@@ -13,8 +13,9 @@ import {
 import type {OpenDraft} from '../../draft/draftSlice';
 import type {ItemSummary} from '../layout/ItemRow';
 
+/** A non-breaking space keeps the number with its noun when a narrow row wraps. */
 function formatNonZeroCount(count: number, noun: string): string | null {
-  return count === 0 ? null : formatCount(count, noun);
+  return count === 0 ? null : formatCount(count, noun).replace(' ', '\u00a0');
 }
 
 export function getWorstSeverityStatus({observations}: Room): ResultStatus | null {

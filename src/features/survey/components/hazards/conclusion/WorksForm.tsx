@@ -8,9 +8,10 @@ import {useState} from 'react';
 import {Field} from '../../../../../shared/components/form';
 import {Button, Card, DividedList, IconCircle, ListRow} from '../../../../../shared/components/ui';
 import {useSession} from '../../../../../shared/hooks';
+import {describeWork} from '../../../../casework';
 import {insertItem} from '../../../draft/surveyEdits';
 import {useDraft, useDraftEditor} from '../../../hooks/useDraft';
-import {describeWork, WorkItemForm} from './WorkItemForm';
+import {WorkItemForm} from './WorkItemForm';
 
 export function WorksForm() {
   const {createId} = useSession();
@@ -26,9 +27,7 @@ export function WorksForm() {
   }
 
   return (
-    <Card
-      title="Works"
-      subtitle="Safety work removes the hazard. Preventative work stops it returning.">
+    <Card title="Works" subtitle="Add a suggestion, then tap it to edit it or set dates.">
       {workItemIds.map((id, index) => (
         <WorkItemForm
           key={id}
