@@ -1,0 +1,18 @@
+import type {Page} from '@playwright/test';
+import {test as baseTest} from '../../app/survey/fixtures';
+import {waitUntilSaved} from '../../pages/wizard';
+
+export const test = baseTest.extend<{captureWizard(name: string): Promise<void>}>({
+  captureWizard: ({page, saveScreenshot}, provide) =>
+    provide(async name => {
+      await waitUntilSaved(page);
+      await saveScreenshot(name);
+    }),
+});
+
+export async function scrollToText(page: Page, text: string): Promise<void> {
+  await page
+    .getByText(text)
+    .last()
+    .evaluate(element => element.scrollIntoView({block: 'center'}));
+}

@@ -1,0 +1,102 @@
+import type {CaseRecord, SurveyRecord, SurveyStep} from '@dewmark/domain';
+import {createNavigationContainerRef, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
+import type {StackRoutes} from '../../../src/app/navigation/types';
+import {RootProviders} from '../../../src/app/providers/RootProviders';
+import {SessionProvider} from '../../../src/app/providers/SessionProvider';
+import {SurveyWizardScreen} from '../../../src/features/survey';
+import {addRequiredContent, buildCaseRecord} from '../../support/builders';
+import {requireValue} from '../../support/testDevice';
+import {createSignedInApp} from '../../support/ui/renderApp';
+
+const WINDOW_SIZES = {phone: {width: 390, height: 844}, tablet: {width: 1180, height: 820}};
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+const EmptyScreen = () => null;
+
+export function setWindowSize(name: keyof typeof WINDOW_SIZES): void {
+  act(() => Dimensions.set({window: {...WINDOW_SIZES[name], scale: 2, fontScale: 1}}));
+}
+
+interface DraftOptions {
+  /** Added to a draft that already has the room `bedroom` and scores for damp and mould. */
+  fields?: Partial<SurveyRecord>;
+  caseFields?: Partial<CaseRecord>;
+  step?: SurveyStep;
+}
+
+/** Returns a signed-in app with one draft. Its stack holds the wizard between two empty screens. */
+export async function createWizardApp({fields, caseFields, step = 'property'}: DraftOptions = {}) {
+  const app = await createSignedInApp();
+  const {services, sessionManager} = app;
+  const navigation = createNavigationContainerRef<StackRoutes>();
+
+  function getSession() {
+    const state = sessionManager.getState();
+    return requireValue(state.status === 'signedIn' ? state.session : null);
+  }
+
+  const {cases, surveys} = app.session;
+  const caseId = await cases.createCase(buildCaseRecord(caseFields));
+  const surveyId = await surveys.startSurvey(caseId);
+  await surveys.editSurvey(surveyId, record => ({...addRequiredContent(record), ...fields}));
+  await surveys.saveStep(surveyId, step);
+
+  async function openWizard(id: string) {
+    await act(async () => navigation.navigate('SurveyWizard', {surveyId: id}));
+    await screen.findByLabelText('Survey steps');
+  }
+
+  async function renderWizard(id = surveyId) {
+    setWindowSize('tablet');
+    render(
+      <RootProviders services={services} sessionManager={sessionManager}>
+        <SessionProvider session={getSession()}>
+          <NavigationContainer ref={navigation}>
+            <Stack.Navigator screenOptions={{headerShown: false}}>
+              <Stack.Screen name="Tabs" component={EmptyScreen} />
+              <Stack.Screen name="SurveyWizard" component={SurveyWizardScreen} />
+              <Stack.Screen name="SurveyReport" component={EmptyScreen} />
+            </Stack.Navigator>
+          </NavigationContainer>
+        </SessionProvider>
+      </RootProviders>,
+    );
+    await openWizard(id);
+  }
+
+  return {
+    ...app,
+    caseId,
+    surveyId,
+    navigation,
+    openWizard,
+    renderWizard,
+    getStoredRecord: async (id = surveyId) =>
+      requireValue(await getSession().surveys.getSurvey(id)).record,
+    /** Ends the process with no lifecycle callback, starts it again and opens the draft. */
+    async restartApp() {
+      services.disk.dropConnections();
+      screen.unmount();
+      await sessionManager.close();
+      await sessionManager.restoreSession();
+      await renderWizard();
+    },
+  };
+}
+
+export async function renderDraft(options?: DraftOptions) {
+  const app = await createWizardApp(options);
+  await app.renderWizard();
+  return app;
+}
+
+export async function enterText(label: string, text: string): Promise<void> {
+  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+}
+
+export async function pressControl(role: 'radio' | 'checkbox' | 'tab', name: string | RegExp) {
+  await act(async () => fireEvent.press(screen.getByRole(role, {name})));
+}
