@@ -1,14 +1,27 @@
 import type {RouteObject} from 'react-router';
 import {authRoutes, RequireSession} from '@/features/auth';
+import {caseDetailRoutes} from '@/features/caseDetail';
+import {caseFormRoutes} from '@/features/caseForm';
+import {caseListRoutes} from '@/features/cases';
 import {importRoutes} from '@/features/imports';
+import {overviewRoutes} from '@/features/overview';
 import {propertyListRoutes} from '@/features/properties';
+import {propertyHistoryRoutes} from '@/features/propertyHistory';
 import {settingsRoutes} from '@/features/settings';
 import {userRoutes} from '@/features/users';
 import {LoadingState} from '@/ui';
 import {AppShell} from './AppShell';
 import {NotFoundPage, RequireAdmin, RouteErrorPage} from './FallbackPages';
 
-const LEAD_ROUTES: RouteObject[] = [...propertyListRoutes, ...importRoutes];
+const LEAD_ROUTES: RouteObject[] = [
+  ...overviewRoutes,
+  ...caseListRoutes,
+  ...caseFormRoutes,
+  ...caseDetailRoutes,
+  ...propertyHistoryRoutes,
+  ...propertyListRoutes,
+  ...importRoutes,
+];
 const ADMIN_ROUTES: RouteObject[] = [...userRoutes, ...settingsRoutes];
 
 const PAGE_ROUTE: RouteObject = {
