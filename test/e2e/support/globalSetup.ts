@@ -10,7 +10,9 @@ import {startPreviewServer} from './previewServer';
 /** Starts the seeded server and the preview, and returns the function that stops them. */
 export default async function startServers(config: FullConfig): Promise<() => Promise<void>> {
   const needsPreview = config.filteredProjects.some(({name}) => name !== 'console');
-  const needsConsole = config.filteredProjects.some(({name}) => name === 'console');
+  const needsConsole = config.filteredProjects.some(({name}) =>
+    ['console', 'journey'].includes(name),
+  );
   const consoleDirectory = await mkdtemp(path.join(tmpdir(), 'dewmark-console-'));
   process.env.CONSOLE_DIRECTORY = needsConsole ? consoleDirectory : '';
   const server = await startRealServer({isSeeded: true});
