@@ -1,7 +1,7 @@
 import {lookup} from 'node:dns';
 import {isIP, type LookupFunction} from 'node:net';
 import ipaddr from 'ipaddr.js';
-import {Agent, request} from 'undici';
+import type {Agent} from 'undici';
 
 const TIMEOUT_MS = 10_000;
 const MAX_RESPONSE_BYTES = 1024 * 1024;
@@ -55,22 +55,32 @@ function createCheckedLookup(policy: OutboundPolicy): LookupFunction {
   };
 }
 
-export function createOutboundClient(policy: OutboundPolicy): OutboundClient {
-  const dispatcher = new Agent({
+/** undici is imported on first use, so that a server that sends nothing does not hold it in memory. */
+async function createAgent(policy: OutboundPolicy): Promise<Agent> {
+  const undici = await import('undici');
+  return new undici.Agent({
     // With `autoSelectFamily`, the socket expects the array form of the lookup result.
     connect: {lookup: createCheckedLookup(policy), autoSelectFamily: true},
     maxResponseSize: MAX_RESPONSE_BYTES,
   });
+}
+
+export function createOutboundClient(policy: OutboundPolicy): OutboundClient {
+  let agentPromise: Promise<Agent> | undefined;
 
   async function sendRequest(url: string, init?: RequestInit): Promise<Response> {
     const problem = findUrlProblem(policy, url);
     if (problem) {
       throw new OutboundPolicyError(problem);
     }
+    agentPromise ??= createAgent(policy);
+    const agent = await agentPromise;
+    const {origin, pathname, search} = new URL(url);
     const webRequest = new Request(url, init);
     // Unlike `fetch`, `request` does not decompress, so `maxResponseSize` also bounds memory.
-    const response = await request(url, {
-      dispatcher,
+    const response = await agent.request({
+      origin,
+      path: pathname + search,
       method: webRequest.method,
       headers: webRequest.headers,
       body: webRequest.body && Buffer.from(await webRequest.arrayBuffer()),

@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
 import {expect, test} from 'vitest';
+import type {CasePage} from '../../src/modules/cases/schemas';
 import type {HolidayChange} from '../../src/modules/settings/schemas';
 import {type Client, requireSuccess} from '../support/client';
 import {createAssignedCase, createTestOrganisation} from '../support/organisation';
@@ -77,6 +78,20 @@ test('does not turn a missed milestone into a met one', async () => {
     {kind: 'investigation', dueAt: '2027-01-18T23:59:59.999Z', state: 'missed'},
     {kind: 'summary', dueAt: '2027-01-25T23:59:59.999Z'},
   ]);
+});
+
+test('recomputes more than 50 cases in a job', async () => {
+  const {admin} = await createTestOrganisation(server);
+  await Promise.all(
+    Array.from({length: 51}, (_, index) => admin.createCase({uprn: `${index + 1}`})),
+  );
+
+  const response = await changeHolidays(admin, EXTRA_HOLIDAY);
+  await server.runJobs();
+
+  const {items} = (await admin.get<CasePage>('/cases')).body;
+  expect(response.body).toEqual({changedCaseCount: null});
+  expect(items).toMatchObject(Array(51).fill({milestones: [{dueAt: '2027-01-19T23:59:59.999Z'}]}));
 });
 
 test('a later job corrects a milestone that the request missed', async () => {

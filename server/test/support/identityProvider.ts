@@ -1,6 +1,5 @@
 import {generateKeyPairSync, type KeyObject, sign} from 'node:crypto';
 import {calculatePKCECodeChallenge, randomNonce, randomPKCECodeVerifier} from 'openid-client';
-import supertest from 'supertest';
 import {vi} from 'vitest';
 import {createOidcProvider, type ProviderAccount} from '../../dev/sso/oidcProvider';
 import type {AuthResult} from '../../src/modules/auth/schemas';
@@ -40,10 +39,18 @@ function rewriteIdToken(
 async function requestAuthorization(issuer: string, subject: string) {
   const codeVerifier = randomPKCECodeVerifier();
   const nonce = randomNonce();
-  const browser = supertest.agent(issuer);
-  const getLocation = ({headers}: supertest.Response) => new URL(headers.location!, issuer);
+  const cookies: string[] = [];
 
-  const interaction = await browser.get('/auth').query({
+  async function requestRedirect(path: string, query?: Record<string, string>): Promise<URL> {
+    const {headers} = await fetch(`${issuer}${path}?${new URLSearchParams(query).toString()}`, {
+      headers: {Cookie: cookies.join('; ')},
+      redirect: 'manual',
+    });
+    cookies.push(...headers.getSetCookie().map(cookie => cookie.split(';')[0]!));
+    return new URL(headers.get('Location')!, issuer);
+  }
+
+  const interactionUrl = await requestRedirect('/auth', {
     response_type: 'code',
     client_id: CLIENT_ID,
     redirect_uri: APP_REDIRECT_URI,
@@ -53,9 +60,8 @@ async function requestAuthorization(issuer: string, subject: string) {
     code_challenge: await calculatePKCECodeChallenge(codeVerifier),
     code_challenge_method: 'S256',
   });
-  const resumption = await browser.get(getLocation(interaction).pathname).query({account: subject});
-  const callback = await browser.get(getLocation(resumption).pathname);
-  const code = getLocation(callback).searchParams.get('code');
+  const resumptionUrl = await requestRedirect(interactionUrl.pathname, {account: subject});
+  const code = (await requestRedirect(resumptionUrl.pathname)).searchParams.get('code');
   return {code, codeVerifier, nonce, redirectUri: APP_REDIRECT_URI};
 }
 

@@ -13,19 +13,17 @@ import type {HolidayChange, HolidayChangeResult} from './schemas';
 import {findHolidayWarnings, requireConfirmation} from './statutoryChecks';
 
 const SECOND_PASS_DELAY_SECONDS = 60;
+const MAX_CASES_PER_REQUEST = 50;
 
 export const recomputationSchema = z.object({orgId: idSchema, changedDates: z.array(dateSchema)});
 export type Recomputation = z.output<typeof recomputationSchema>;
 
-/** Applies the current holidays to open milestones. Returns the number of cases that changed. */
-export async function recomputeOpenMilestones(
-  context: Context,
-  {orgId, changedDates}: Recomputation,
-): Promise<number> {
+/** Returns the number of cases that changed. */
+async function recomputeCases(context: Context, orgId: string, caseIds: string[]): Promise<number> {
   const principal: Principal = {orgId, role: 'admin', actor: null};
   let changedCaseCount = 0;
   // One transaction per case, so that a large organisation's devices can sync in the meantime.
-  for (const caseId of await selectCaseIdsSpanningDates(context.database, orgId, changedDates)) {
+  for (const caseId of caseIds) {
     let storedRevision: number | undefined;
     const {revision} = await changeCase(context, principal, {
       caseId,
@@ -37,6 +35,14 @@ export async function recomputeOpenMilestones(
     changedCaseCount += revision === storedRevision ? 0 : 1;
   }
   return changedCaseCount;
+}
+
+export async function recomputeOpenMilestones(
+  context: Context,
+  {orgId, changedDates}: Recomputation,
+): Promise<void> {
+  const caseIds = await selectCaseIdsSpanningDates(context.database, orgId, changedDates);
+  await recomputeCases(context, orgId, caseIds);
 }
 
 function describeHolidayChanges(addedDates: string[], removedDates: string[]): FieldChange[] {
@@ -84,6 +90,12 @@ export async function changeBankHolidays(
   principal: UserPrincipal,
   change: HolidayChange,
 ): Promise<HolidayChangeResult> {
-  const recomputation = await saveBankHolidays(context, principal, change);
-  return {changedCaseCount: await recomputeOpenMilestones(context, recomputation)};
+  const payload = await saveBankHolidays(context, principal, change);
+  const {orgId, changedDates} = payload;
+  const caseIds = await selectCaseIdsSpanningDates(context.database, orgId, changedDates);
+  if (caseIds.length > MAX_CASES_PER_REQUEST) {
+    await scheduleJob(context.database, {name: 'recomputeOpenMilestones', payload}, 0);
+    return {changedCaseCount: null};
+  }
+  return {changedCaseCount: await recomputeCases(context, orgId, caseIds)};
 }

@@ -55,7 +55,14 @@ export const holidayChangeSchema = z.strictObject({
 });
 
 export const holidayChangeResultSchema = z
-  .object({changedCaseCount: z.int().meta({description: 'Cases on which a due date moved.'})})
+  .object({
+    changedCaseCount: z
+      .int()
+      .nullable()
+      .meta({
+        description: 'Cases on which a due date moved. Null when a job is recomputing many cases.',
+      }),
+  })
   .meta({id: 'HolidayChangeResult'});
 
 export type Details = z.output<typeof detailsSchema>;

@@ -8,6 +8,9 @@ const RECALCULATION_NOTE =
   'Open milestones are recalculated. Those already met or missed keep their dates.';
 
 function describeResult({changedCaseCount}: Schemas['HolidayChangeResult']): string {
+  if (changedCaseCount === null) {
+    return 'Bank holidays saved. Deadlines will update over the next few minutes.';
+  }
   return changedCaseCount === 0
     ? 'Bank holidays saved. No deadline moved.'
     : `Bank holidays saved. Deadlines moved on ${formatCount(changedCaseCount, 'case')}.`;
