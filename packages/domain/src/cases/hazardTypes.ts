@@ -36,3 +36,8 @@ export const PRIMARY_HAZARD_TYPES: readonly HazardType[] = [
 ];
 
 export const DEFAULT_HAZARD_TYPES: readonly HazardType[] = ['damp', 'mould'];
+
+/** Returns, for example, "Damp, Mould". */
+export function formatHazardTypes(hazardTypes: readonly HazardType[]): string {
+  return hazardTypes.map(type => HAZARD_LABELS[type]).join(', ');
+}

@@ -1,3 +1,10 @@
+export * from './casework/auditTimeline';
+export * from './casework/caseInput';
+export * from './casework/eventDrafts';
+export * from './casework/eventForms';
+export * from './casework/formatActor';
+export * from './casework/letterTypes';
+export * from './casework/surveyReview';
 export {computeCaseState, computeMilestones, findOpenEmergency} from './clocks/caseState';
 export {COMPLETING_EVENT_TYPES} from './clocks/clock';
 export * from './clocks/milestoneState';

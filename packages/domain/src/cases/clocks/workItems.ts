@@ -79,6 +79,6 @@ export function listWorkItems(history: CaseHistory): WorkItemProgress[] {
   return [...new Map(items.map(item => [item.id, item])).values()];
 }
 
-export function isWorkOutstanding({status}: WorkItemProgress): boolean {
+export function isWorkOutstanding({status}: Pick<WorkItemProgress, 'status'>): boolean {
   return status !== 'completed' && status !== 'notRequired';
 }
