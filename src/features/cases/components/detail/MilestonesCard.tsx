@@ -12,6 +12,7 @@ import {
   type Milestone,
   type MilestoneKind,
 } from '@dewmark/domain';
+import {View} from 'react-native';
 import {
   Badge,
   Card,
