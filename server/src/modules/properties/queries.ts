@@ -1,8 +1,11 @@
 import {sql} from 'kysely';
 import type {Database} from '../../db/connection';
+import {isAnyOf} from '../../db/expressions';
 import type {Property} from './schemas';
 
 const PROPERTY_COLUMNS = ['uprn', 'address', 'lat', 'lng'] as const;
+/** Always true. A query needs it to use the partial index on (org_id, revision, uprn). */
+const SYNC_INDEX_PREDICATE = sql<boolean>`revision > 0`;
 
 export function findProperty(
   database: Database,
@@ -15,6 +18,20 @@ export function findProperty(
     .where('orgId', '=', orgId)
     .where('uprn', '=', uprn)
     .executeTakeFirst();
+}
+
+export async function selectPropertiesByUprn(
+  database: Database,
+  orgId: string,
+  uprns: string[],
+): Promise<Map<string, Property>> {
+  const properties = await database
+    .selectFrom('properties')
+    .select(PROPERTY_COLUMNS)
+    .where('orgId', '=', orgId)
+    .where(isAnyOf('uprn', uprns))
+    .execute();
+  return new Map(properties.map(property => [property.uprn, property]));
 }
 
 /** Returns whether the register or any case has `uprn`. */
@@ -39,6 +56,7 @@ export function selectChangedProperties(
     .selectFrom('properties')
     .select([...PROPERTY_COLUMNS, 'revision'])
     .where('orgId', '=', orgId)
+    .where(SYNC_INDEX_PREDICATE)
     .where(sql<boolean>`(revision, uprn) > (${after.revision}, ${after.uprn})`)
     .orderBy('revision')
     .orderBy('uprn')

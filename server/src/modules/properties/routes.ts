@@ -1,10 +1,20 @@
 import {defineRoute} from '../../http/defineRoute';
 import {uprnParamsSchema} from '../../http/schemas';
-import {ALL_ROLES} from '../auth/principal';
-import {propertySchema} from './schemas';
-import {getProperty} from './service';
+import {ALL_ROLES, LEAD_ROLES} from '../auth/principal';
+import {propertyListQuerySchema, propertyPageSchema, propertySchema} from './schemas';
+import {getProperty, listProperties} from './service';
 
 export const propertyRoutes = [
+  defineRoute({
+    operationId: 'listProperties',
+    summary: 'Search the property register',
+    method: 'get',
+    path: '/properties',
+    roles: LEAD_ROLES,
+    request: {query: propertyListQuerySchema},
+    response: {statuses: {200: 'One page of properties, by UPRN'}, schema: propertyPageSchema},
+    handle: ({context, principal, query}) => listProperties(context, principal.orgId, query),
+  }),
   defineRoute({
     operationId: 'getProperty',
     summary: 'Get a property from the register',

@@ -1,7 +1,21 @@
 import type {Context} from '../../dependencies';
+import {buildPage} from '../../http/cursor';
 import {ApiError} from '../../http/errors';
 import {findProperty, isKnownUprn} from './queries';
-import type {Property} from './schemas';
+import type {Property, PropertyListQuery, PropertyPage} from './schemas';
+import {countProperties, selectPropertyPage} from './searchQueries';
+
+export async function listProperties(
+  {database}: Context,
+  orgId: string,
+  query: PropertyListQuery,
+): Promise<PropertyPage> {
+  const [rows, totalCount] = await Promise.all([
+    selectPropertyPage(database, orgId, {...query, limit: query.limit + 1}),
+    countProperties(database, orgId, query),
+  ]);
+  return {...buildPage(rows, query.limit, ({uprn}) => ({uprn})), totalCount};
+}
 
 export async function getProperty(
   context: Context,
