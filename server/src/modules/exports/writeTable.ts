@@ -1,7 +1,6 @@
 import {convertToLondonDate, convertToLondonTime} from '@dewmark/domain';
 import {stringify} from 'csv-stringify/sync';
 import type {Cell} from 'write-excel-file/node';
-import type {BinaryContent} from '../../http/defineRoute';
 
 export const TABLE_CONTENT_TYPES = {
   csv: 'text/csv',
@@ -72,7 +71,7 @@ export async function writeTable<Row>(
   format: TableFormat,
   columns: readonly TableColumn<Row>[],
   rows: readonly Row[],
-): Promise<BinaryContent> {
+): Promise<{contentType: string; bytes: Buffer}> {
   const headers = columns.map(column => column.header);
   const values = rows.map(row => columns.map(column => column.getValue(row)));
   const bytes = format === 'csv' ? writeCsv(headers, values) : await writeXlsx(headers, values);
