@@ -1,0 +1,11 @@
+.count {
+  font: var(--font-title);
+}
+
+.sampleName {
+  font-weight: 600;
+}
+
+.sampleValue {
+  white-space: pre-line;
+}

@@ -1,0 +1,8 @@
+import type {RouteObject} from 'react-router';
+
+export const propertyListRoutes: RouteObject[] = [
+  {
+    path: 'properties',
+    lazy: {Component: async () => (await import('./PropertiesPage')).PropertiesPage},
+  },
+];
