@@ -22,7 +22,9 @@ CREATE TABLE properties (
   PRIMARY KEY (org_id, uprn),
   CHECK (num_nulls(lat, lng) IN (0, 2))
 );
-CREATE INDEX ON properties (org_id, revision, uprn);
+-- The predicate is always true. It keeps lookups by UPRN on the primary key: without statistics for
+-- a new organisation, the planner would scan all of its rows through this index instead.
+CREATE INDEX ON properties (org_id, revision, uprn) WHERE revision > 0;
 
 CREATE TABLE cases (
   org_id uuid NOT NULL REFERENCES organisations,
