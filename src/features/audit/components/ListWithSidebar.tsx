@@ -23,7 +23,11 @@ export function ListWithSidebar<Row extends {id: string; kind: string}>({
 }: ListWithSidebarProps<Row>) {
   const isCompact = useLayoutSize() === 'compact';
   const padding = useScreenPadding();
-  const contentPadding = {padding, paddingBottom: padding + useContentInsets().bottom};
+  const contentPadding = {
+    paddingTop: padding,
+    paddingLeft: padding,
+    paddingBottom: padding + useContentInsets().bottom,
+  };
   return (
     <View style={styles.container}>
       {!isCompact && (
@@ -50,7 +54,7 @@ export function ListWithSidebar<Row extends {id: string; kind: string}>({
           ListFooterComponent={footer}
           // A new row is inserted first, and must not be placed above the visible ones.
           maintainVisibleContentPosition={{disabled: true}}
-          contentContainerStyle={contentPadding}
+          contentContainerStyle={{...contentPadding, paddingRight: padding}}
         />
       </View>
     </View>
@@ -60,7 +64,7 @@ export function ListWithSidebar<Row extends {id: string; kind: string}>({
 const styles = StyleSheet.create({
   container: {flex: 1, flexDirection: 'row'},
   sidebar: {width: '38%', maxWidth: 364},
-  sidebarContent: {paddingRight: 0, gap: SPACING.lg},
+  sidebarContent: {gap: SPACING.lg},
   list: {flex: 1},
   header: {paddingBottom: SPACING.lg},
 });

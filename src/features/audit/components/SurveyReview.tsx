@@ -1,4 +1,9 @@
-import {canRecordEventType, formatDateTime, getActiveEvents, joinLabelParts} from '@dewmark/domain';
+import {
+  canRecordEventType,
+  findLatestReview,
+  formatDateTime,
+  joinLabelParts,
+} from '@dewmark/domain';
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 import type {CaseEventDetail} from '../../../services/session';
@@ -12,21 +17,14 @@ const VERDICT_BANNERS = {
   surveyReturned: {tone: 'warning', icon: 'arrow-undo', title: 'Returned for correction'},
 } as const;
 
-function findLatestReview({survey, caseDetail}: SurveyProps) {
-  return getActiveEvents(caseDetail.events)
-    .filter(event => event.type === 'surveyApproved' || event.type === 'surveyReturned')
-    .filter(event => event.surveyId === survey.id)
-    .at(-1);
-}
-
 function describeReview({comment, actor, occurredAt}: CaseEventDetail & {comment: string}): string {
   const byline = joinLabelParts(actor?.displayName ?? null, formatDateTime(occurredAt));
   return comment ? `${comment}\n${byline}` : byline;
 }
 
 /** A lead's latest verdict on the survey, if there is one. */
-export function ReviewBanner(props: SurveyProps) {
-  const review = findLatestReview(props);
+export function ReviewBanner({survey, caseDetail}: SurveyProps) {
+  const review = findLatestReview(caseDetail.events, survey.id);
   return review && <Banner {...VERDICT_BANNERS[review.type]} message={describeReview(review)} />;
 }
 
@@ -34,7 +32,7 @@ export function ReviewBanner(props: SurveyProps) {
 export function ReviewButtons({survey, caseDetail}: SurveyProps) {
   const navigation = useNavigation();
   const {role} = useAccount().user;
-  const review = findLatestReview({survey, caseDetail});
+  const review = findLatestReview(caseDetail.events, survey.id);
   const canReview =
     survey.isNewestVersion &&
     review?.type !== 'surveyApproved' &&

@@ -70,7 +70,7 @@ function Outcome({outcome}: {outcome: VerificationOutcome}) {
         icon={isIntact ? 'shield-checkmark' : 'alert-circle'}
         tone={isIntact ? 'success' : 'danger'}
         title={title}
-        caption={`${VERIFIER_LABELS[verifier]}, ${formatShortDateTime(verifiedAt)}`}
+        caption={`${VERIFIER_LABELS[verifier]}\n${formatShortDateTime(verifiedAt)}`}
       />
       <Divider />
       {passedChecks.map(text => (

@@ -1,4 +1,4 @@
-import {splitAddress} from '@dewmark/domain';
+import {buildTimeline, splitAddress} from '@dewmark/domain';
 import {useMemo} from 'react';
 import type {StackScreenProps} from '../../../app/navigation/types';
 import type {CaseDetail} from '../../../services/session';
@@ -10,7 +10,6 @@ import {TimelineRow} from '../components/timeline/TimelineRow';
 import {VerificationCard} from '../components/VerificationCard';
 import {useHeldEntries} from '../hooks/useHeldEntries';
 import {useVerifyChain} from '../hooks/useVerifyChain';
-import {buildTimeline} from '../timeline';
 
 function AuditBody({caseDetail}: {caseDetail: CaseDetail}) {
   const {id, uprn, chain} = caseDetail;

@@ -1,4 +1,4 @@
-import {joinLabelParts, splitAddress} from '@dewmark/domain';
+import {splitAddress} from '@dewmark/domain';
 import type {StackScreenProps} from '../../../app/navigation/types';
 import {Screen, ScreenHeader} from '../../../shared/components/layout';
 import {Button, EmptyState} from '../../../shared/components/ui';
@@ -14,36 +14,33 @@ export function SurveyReportScreen({navigation, route}: StackScreenProps<'Survey
       <SurveyLoader
         surveyId={surveyId}
         fallbackHeader={<ScreenHeader title="Report" onNavigateBack={navigation.goBack} />}>
-        {({survey, caseDetail}) => {
-          const {firstLine, locality} = splitAddress(caseDetail.address);
-          return (
-            <>
-              <ScreenHeader
-                title={`Report · ${firstLine}`}
-                subtitle={joinLabelParts(`UPRN ${caseDetail.uprn}`, locality)}
-                onNavigateBack={navigation.goBack}>
-                <ShareReportButton survey={survey} />
-              </ScreenHeader>
-              {survey.status === 'draft' ? (
-                <EmptyState
-                  icon="create-outline"
-                  tone="warning"
-                  title="This survey is a draft again"
-                  message="Nothing has been lost. Open it to see what needs attention, then finalise it again.">
-                  <Button
-                    label="Open draft"
-                    onPress={() => navigation.replace('SurveyWizard', {surveyId})}
-                  />
-                </EmptyState>
-              ) : (
-                <>
-                  <ReportBody survey={survey} caseDetail={caseDetail} />
-                  <ReportActions survey={survey} caseDetail={caseDetail} />
-                </>
-              )}
-            </>
-          );
-        }}
+        {({survey, caseDetail}) => (
+          <>
+            <ScreenHeader
+              title={`Report · ${splitAddress(caseDetail.address).firstLine}`}
+              subtitle={`UPRN ${caseDetail.uprn}`}
+              onNavigateBack={navigation.goBack}>
+              <ShareReportButton survey={survey} />
+            </ScreenHeader>
+            {survey.status === 'draft' ? (
+              <EmptyState
+                icon="create-outline"
+                tone="warning"
+                title="This survey is a draft again"
+                message="Nothing has been lost. Open it to see what needs attention, then finalise it again.">
+                <Button
+                  label="Open draft"
+                  onPress={() => navigation.replace('SurveyWizard', {surveyId})}
+                />
+              </EmptyState>
+            ) : (
+              <>
+                <ReportBody survey={survey} caseDetail={caseDetail} />
+                <ReportActions survey={survey} caseDetail={caseDetail} />
+              </>
+            )}
+          </>
+        )}
       </SurveyLoader>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import {INDEPENDENCE_STATEMENT} from '@dewmark/domain';
 import type {FlashListRef} from '@shopify/flash-list';
 import {useMemo, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
@@ -50,7 +51,7 @@ export function ReportBody({survey, caseDetail}: SurveyProps) {
           <Stack gap="lg" style={styles.footer}>
             <SealCard survey={survey} />
             <AppText variant="caption" color="secondaryText">
-              Dewmark is independent of government. Its legal references are for information only.
+              {INDEPENDENCE_STATEMENT}
             </AppText>
           </Stack>
         }

@@ -1,4 +1,5 @@
 import {
+  formatActor,
   formatDateTime,
   parseSealedDocument,
   type ChainEntry,
@@ -7,7 +8,6 @@ import {
 import type {SurveyDetail} from '../../../../services/session';
 import {Card} from '../../../../shared/components/ui';
 import {DescribedFields} from '../../../capture';
-import {formatActor} from '../../formatActor';
 import {useHeldEntries} from '../../hooks/useHeldEntries';
 
 function describeSeal(

@@ -38,14 +38,6 @@ export function SectionItem({caseId, row, onOpenPhoto}: SectionItemProps) {
   const columnCount = Math.max(1, Math.round(COLUMN_COUNTS[useLayoutSize()] / fontScale));
   const {item, photos, isNested, isLast} = row;
   const title = isNested ? item.title : getFullItemTitle(item);
-  const heading = title ? (
-    <>
-      <AppText variant="bodyStrong" style={styles.title}>
-        {title}
-      </AppText>
-      {item.status && <Badge {...item.status} />}
-    </>
-  ) : null;
   const fields = <DescribedFields fields={item.fields} columnCount={columnCount} />;
   const thumbnails = photos.map(({photo, name}) => (
     <PhotoThumbnail
@@ -63,19 +55,23 @@ export function SectionItem({caseId, row, onOpenPhoto}: SectionItemProps) {
         <Stack>
           <Row gap="md">
             {thumbnails}
-            <Stack gap="xs" flex={1} align="flex-start">
-              {heading}
+            <Stack gap="none" flex={1}>
+              <AppText variant="bodyStrong">{item.title}</AppText>
+              <AppText color="secondaryText">{item.parentTitle}</AppText>
             </Stack>
           </Row>
           {fields}
         </Stack>
       ) : (
         <Stack style={isNested && styles.nestedContent}>
-          {heading && (
+          {title ? (
             <Row wrap justify="space-between">
-              {heading}
+              <AppText variant="bodyStrong" style={styles.title}>
+                {title}
+              </AppText>
+              {item.status && <Badge {...item.status} />}
             </Row>
-          )}
+          ) : null}
           {fields}
           {thumbnails.length > 0 && <Row wrap>{thumbnails}</Row>}
         </Stack>

@@ -35,7 +35,7 @@ export function StatusBanner({survey, caseDetail}: SurveyProps) {
         tone="brand"
         icon="lock-closed"
         title="Editing is locked"
-        message="To change anything, make a correction."
+        message="Changes need a correction."
       />
     );
   }
@@ -56,7 +56,7 @@ export function StatusBanner({survey, caseDetail}: SurveyProps) {
     return (
       <Banner
         tone="warning"
-        message="Another survey of this home was sealed first. Dewmark will ask for the seal again by itself."
+        message="Another survey of this home was sealed first. Dewmark will try again automatically."
       />
     );
   }
@@ -68,7 +68,7 @@ export function StatusBanner({survey, caseDetail}: SurveyProps) {
       message={
         isOnline
           ? 'It is being sent to the server with its photos. You can leave this screen.'
-          : 'It will be sent by itself when you are back online.'
+          : 'It is sent automatically when you are back online.'
       }
     />
   );

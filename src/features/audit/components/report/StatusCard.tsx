@@ -1,8 +1,7 @@
-import {formatDateTime, formatSurveyCounts} from '@dewmark/domain';
+import {formatActor, formatDateTime, formatSurveyCounts} from '@dewmark/domain';
 import {useNavigation} from '@react-navigation/native';
 import {Stack} from '../../../../shared/components/layout';
 import {AppText, Button, Card} from '../../../../shared/components/ui';
-import {formatActor} from '../../formatActor';
 import {LinkRow} from '../LinkRow';
 import type {SurveyProps} from '../SurveyLoader';
 import {ReviewBanner, ReviewButtons} from '../SurveyReview';

@@ -1,8 +1,8 @@
+import {type ActivityEntry} from '@dewmark/domain';
 import {StyleSheet} from 'react-native';
 import {Row, Stack} from '../../../../shared/components/layout';
 import {AppText, Badge, Banner, Card} from '../../../../shared/components/ui';
 import {PhotoStrip} from '../../../capture';
-import type {ActivityEntry} from '../../timeline';
 import {ChangeList} from './ChangeList';
 
 export function ActivityDetails({caseId, entry}: {caseId: string; entry: ActivityEntry}) {

@@ -1,15 +1,16 @@
+import {type TimelineEntry} from '@dewmark/domain';
 import {StyleSheet, View} from 'react-native';
+import type {SurveyDetail} from '../../../../services/session';
 import {Row} from '../../../../shared/components/layout';
 import {IconCircle} from '../../../../shared/components/ui';
 import {createThemedStyles, SPACING} from '../../../../theme';
-import type {TimelineEntry} from '../../timeline';
 import {ActivityDetails} from './ActivityDetails';
 import {getEntryMarker} from './markers';
 import {VersionCard} from './VersionCard';
 
 interface TimelineRowProps {
   caseId: string;
-  entry: TimelineEntry;
+  entry: TimelineEntry<SurveyDetail>;
   isLast: boolean;
 }
 

@@ -1,11 +1,16 @@
-import {formatDateTime, formatShortHash, formatSurveyCounts, joinLabelParts} from '@dewmark/domain';
+import {
+  formatActor,
+  formatDateTime,
+  formatShortHash,
+  formatSurveyCounts,
+  joinLabelParts,
+  type VersionEntry,
+} from '@dewmark/domain';
 import {Platform, StyleSheet} from 'react-native';
 import type {SurveyDetail} from '../../../../services/session';
 import {Row, Stack} from '../../../../shared/components/layout';
 import {AppText, Badge, Button, Card, Divider, Icon} from '../../../../shared/components/ui';
-import {formatActor} from '../../formatActor';
 import {useOpenReport} from '../../hooks/useOpenReport';
-import type {VersionEntry} from '../../timeline';
 import {LinkRow} from '../LinkRow';
 import {CorrectionReason, ParentLink, SurveyStatusBadge} from '../VersionParts';
 import {ChangeList} from './ChangeList';
@@ -48,7 +53,7 @@ function SealHashes({sealHash, prevSealHash}: {sealHash: string; prevSealHash: s
   );
 }
 
-export function VersionCard({entry: {at, survey, changes}}: {entry: VersionEntry}) {
+export function VersionCard({entry: {at, survey, changes}}: {entry: VersionEntry<SurveyDetail>}) {
   const openReport = useOpenReport();
   const {id, version, createdBy, record, sealHash, prevSealHash} = survey;
   return (
@@ -61,7 +66,10 @@ export function VersionCard({entry: {at, survey, changes}}: {entry: VersionEntry
           <VersionBadge survey={survey} />
         </Row>
         <AppText variant="caption" color="secondaryText">
-          {joinLabelParts(formatDateTime(at), formatActor(createdBy), formatSurveyCounts(record))}
+          {joinLabelParts(formatDateTime(at), formatActor(createdBy))}
+        </AppText>
+        <AppText variant="caption" color="secondaryText">
+          {formatSurveyCounts(record)}
         </AppText>
       </Stack>
       <CorrectionReason survey={survey} />

@@ -1,6 +1,7 @@
+import {type ActivityEntry, type TimelineEntry} from '@dewmark/domain';
+import type {SurveyDetail} from '../../../../services/session';
 import type {IconName} from '../../../../shared/components/ui';
 import type {Tone} from '../../../../theme';
-import type {ActivityEntry, TimelineEntry} from '../../timeline';
 import {STATUS_APPEARANCES} from '../VersionParts';
 
 interface Marker {
@@ -42,7 +43,7 @@ const ACTIVITY_MARKERS: Partial<Record<ActivityEntry['type'], Marker>> = {
   clockSkewDetected: {icon: 'time-outline', tone: 'warning'},
 };
 
-export function getEntryMarker(entry: TimelineEntry): Marker {
+export function getEntryMarker(entry: TimelineEntry<SurveyDetail>): Marker {
   if (entry.kind === 'version') {
     return {...STATUS_APPEARANCES[entry.survey.status], isSolid: entry.survey.isNewestVersion};
   }

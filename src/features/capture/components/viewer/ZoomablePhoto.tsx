@@ -91,7 +91,9 @@ const useStyles = createThemedStyles(colors =>
     controls: {
       position: 'absolute',
       right: SPACING.md,
-      bottom: SPACING.xl,
+      bottom: SPACING.md,
+      borderWidth: 1,
+      borderColor: colors.inputBorder,
       borderRadius: RADIUS.pill,
       backgroundColor: colors.mediaOverlay,
     },
