@@ -21,3 +21,32 @@ export async function takePhoto(page: Page, container: Page | Locator = page): P
   await pressShutter(page);
   await confirmPhoto(page);
 }
+
+export async function chooseLibraryFile(
+  page: Page,
+  file: {name: string; mimeType: string; buffer: Buffer},
+): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', {name: 'Library', exact: true}).click();
+  await (await fileChooser).setFiles(file);
+}
+
+export async function openPhoto(page: Page, photoNumber: number): Promise<void> {
+  await page
+    .getByRole('button', {name: new RegExp(`^Photo ${photoNumber} ·`)})
+    .first()
+    .click();
+  await expect(page.getByRole('button', {name: 'Close photo'})).toBeVisible();
+}
+
+type Fractions = [x: number, y: number];
+
+/** Drags across the photo in the open markup editor. */
+export async function drawShape(page: Page, from: Fractions, to: Fractions): Promise<void> {
+  const canvas = page.getByTestId('markup-canvas');
+  await expect(canvas).toBeVisible();
+  await expect(canvas).toHaveAttribute('aria-busy', 'false');
+  const {width, height} = await canvas.evaluate(element => element.getBoundingClientRect());
+  const getPosition = ([x, y]: Fractions) => ({x: x * width, y: y * height});
+  await canvas.dragTo(canvas, {sourcePosition: getPosition(from), targetPosition: getPosition(to)});
+}
