@@ -8,6 +8,5 @@ export {UnsentEmergencyBanner} from './components/UnsentEmergencyBanner';
 export {useCallPhone} from './hooks/useCallPhone';
 export {useCaseInput} from './hooks/useCaseInput';
 export {useGuardedSave} from './hooks/useGuardedSave';
-export {listApplicableLetterTypes} from './letterTypes';
 export {RecordEventScreen} from './screens/RecordEventScreen';
 export {WrittenSummaryScreen} from './screens/WrittenSummaryScreen';

@@ -1,10 +1,9 @@
-import {splitAddress, type CaseEventType} from '@dewmark/domain';
+import {getEventFormTitle, splitAddress, type CaseEventType} from '@dewmark/domain';
 import type {CaseDetail} from '../../../services/session';
 import {DateTimeField} from '../../../shared/components/form';
 import {Stack} from '../../../shared/components/layout';
 import {AppText, Card} from '../../../shared/components/ui';
 import {PendingPhotoField} from '../../capture';
-import {getEventFormTitle} from '../eventForms';
 import {useEventForm} from '../hooks/useEventForm';
 import {EventFields} from './eventFields/EventFields';
 import {FormLayout} from './FormLayout';

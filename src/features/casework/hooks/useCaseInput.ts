@@ -1,7 +1,8 @@
+import {buildCaseInput} from '@dewmark/domain';
 import type {CaseDetail} from '../../../services/session';
 import {useNow} from '../../../shared/hooks';
 import {useAccount} from '../../auth';
-import {buildCaseInput, type CaseInput} from '../caseInput';
+import type {CaseInput} from '../caseInput';
 
 /** For display only: its `now` can be half a minute old. */
 export function useCaseInput(caseDetail: CaseDetail): CaseInput {

@@ -1,13 +1,20 @@
-import {CASE_EVENT_LABELS, isDeepEqual, type CaseEventType} from '@dewmark/domain';
+import {
+  buildCaseInput,
+  buildEvents,
+  CASE_EVENT_LABELS,
+  createEventDraft,
+  getEventFormText,
+  isDeepEqual,
+  validateEventDraft,
+  type CaseEventType,
+  type EventDraft,
+} from '@dewmark/domain';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import type {CapturedPhoto, CaseDetail, NewCaseEvent} from '../../../services/session';
 import {useShowToast} from '../../../shared/components/ui';
 import {useSession} from '../../../shared/hooks';
 import {useAccount} from '../../auth';
-import {buildCaseInput} from '../caseInput';
-import {buildEvents, createEventDraft, validateEventDraft, type EventDraft} from '../eventDrafts';
-import {getEventFormText} from '../eventForms';
 import {useGuardedSave} from './useGuardedSave';
 
 interface EventFormValues {

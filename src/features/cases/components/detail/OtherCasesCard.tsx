@@ -2,7 +2,7 @@ import {
   CASE_STATUS_LABELS,
   convertToLondonDate,
   formatDate,
-  HAZARD_LABELS,
+  formatHazardTypes,
   type CaseRecord,
 } from '@dewmark/domain';
 import {StackActions, useNavigation} from '@react-navigation/native';
@@ -24,7 +24,7 @@ export function OtherCasesCard({caseRecord}: {caseRecord: CaseRecord}) {
             key={id}
             onPress={() => navigation.dispatch(StackActions.push('CaseDetail', {caseId: id}))}>
             <StatusRow
-              title={hazardTypes.map(type => HAZARD_LABELS[type]).join(', ')}
+              title={formatHazardTypes(hazardTypes)}
               caption={`Reported ${formatDate(convertToLondonDate(reportedAt))}`}
               badge={
                 <Badge

@@ -1,10 +1,11 @@
+import {listApplicableLetterTypes} from '@dewmark/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Row} from '../../../../shared/components/layout';
 import {Button} from '../../../../shared/components/ui';
 import {SPACING} from '../../../../theme';
-import {listApplicableLetterTypes, useCallPhone} from '../../../casework';
+import {useCallPhone} from '../../../casework';
 import type {CaseSectionProps} from '../../hooks/useCaseActions';
 import {ActionSheet, type SheetAction} from './ActionSheet';
 import {buildEventActions, MORE_MENU} from './eventMenus';

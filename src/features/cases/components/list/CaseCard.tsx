@@ -2,8 +2,8 @@ import {
   CASE_STATUS_LABELS,
   convertToLondonDate,
   convertToLondonTime,
+  formatHazardTypes,
   getMilestoneListBadge,
-  HAZARD_LABELS,
   joinLabelParts,
   splitAddress,
 } from '@dewmark/domain';
@@ -24,7 +24,6 @@ interface CaseCardProps {
 export function CaseCard({caseRow, now, isSelected, onOpenCase}: CaseCardProps) {
   const {user, organisation} = useAccount();
   const {id, uprn, address, hazardTypes, appointmentAt, assigneeId, nextMilestone} = caseRow;
-  const hazardList = hazardTypes.map(type => HAZARD_LABELS[type]).join(', ');
   const assignee = organisation.members.find(member => member.id === assigneeId);
   const hasAppointmentToday =
     appointmentAt !== null && convertToLondonDate(appointmentAt) === convertToLondonDate(now);
@@ -37,7 +36,7 @@ export function CaseCard({caseRow, now, isSelected, onOpenCase}: CaseCardProps) 
         <SyncIcon syncState={caseRow.syncState} />
       </Row>
       <AppText variant="caption" color="secondaryText" numberOfLines={2}>
-        {joinLabelParts(`UPRN ${uprn}`, hazardList)}
+        {joinLabelParts(`UPRN ${uprn}`, formatHazardTypes(hazardTypes))}
       </AppText>
       {user.role !== 'surveyor' && (
         <AppText variant="label" color={assignee ? 'secondaryText' : 'info'} numberOfLines={1}>

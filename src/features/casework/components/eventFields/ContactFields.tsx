@@ -2,14 +2,13 @@ import {
   ACCOMMODATION_RESPONSE_LABELS,
   CONTACT_METHOD_LABELS,
   CONTACT_RESULT_LABELS,
+  NO_ACCESS_RESULTS,
   SUMMARY_METHOD_LABELS,
-  type ContactResult,
 } from '@dewmark/domain';
 import {buildOptions, ChoiceField} from '../../../../shared/components/form';
 import {NoteField} from './NoteFields';
 import type {EventFieldsProps} from './types';
 
-const NO_ACCESS_RESULTS: readonly ContactResult[] = ['noAnswer', 'cardLeft', 'accessRefused'];
 const NO_ACCESS_OPTIONS = NO_ACCESS_RESULTS.map(value => ({
   value,
   label: CONTACT_RESULT_LABELS[value],

@@ -1,8 +1,12 @@
-import {formatCount, formatDateTime} from '@dewmark/domain';
+import {
+  findCompanionInvestigation,
+  formatCount,
+  formatDateTime,
+  wasMadeSafe,
+} from '@dewmark/domain';
 import {ChoiceField} from '../../../../shared/components/form';
 import {Banner} from '../../../../shared/components/ui';
 import {useSyncSummary} from '../../../sync';
-import {findCompanionInvestigation, wasMadeSafe} from '../../eventDrafts';
 import {UnsentEmergencyBanner} from '../UnsentEmergencyBanner';
 import {NoteField} from './NoteFields';
 import type {EventFieldsProps} from './types';

@@ -1,4 +1,5 @@
 import {
+  findSurveyRecord,
   OUTCOME_LABELS,
   suggestWorkItems,
   WORK_BY_HAZARD,
@@ -13,7 +14,6 @@ import {
 } from '../../../../shared/components/form';
 import {AppText, Banner, Divider} from '../../../../shared/components/ui';
 import type {CaseInput} from '../../caseInput';
-import {findSurveyRecord} from '../../eventDrafts';
 import {HazardField} from '../fields/HazardField';
 import {WorkItemsField} from '../fields/WorkItemsField';
 import type {EventFieldsProps} from './types';

@@ -1,5 +1,5 @@
+import type {EventDraft} from '@dewmark/domain';
 import {TextField} from '../../../../shared/components/form';
-import type {EventDraft} from '../../eventDrafts';
 import type {EventFieldsProps} from './types';
 
 type PropsWithField<Field extends string> = EventFieldsProps<

@@ -1,7 +1,6 @@
-import type {CaseEventType, FieldErrors} from '@dewmark/domain';
+import type {CaseEventType, EventDraft, EventDraftOfType, FieldErrors} from '@dewmark/domain';
 import type {ReactNode} from 'react';
 import type {CaseInput} from '../../caseInput';
-import type {EventDraft, EventDraftOfType} from '../../eventDrafts';
 
 export interface EventFieldsProps<Type extends CaseEventType> {
   draft: EventDraftOfType<Type>;

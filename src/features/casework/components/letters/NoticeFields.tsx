@@ -1,7 +1,6 @@
-import {LIMITS} from '@dewmark/domain';
+import {LIMITS, type NoticeOptions, type NoticeType} from '@dewmark/domain';
 import {ChoiceField, TextField} from '../../../../shared/components/form';
 import {Card} from '../../../../shared/components/ui';
-import type {NoticeOptions, NoticeType} from '../../letterTypes';
 
 const SAFE_TO_STAY_OPTIONS = [
   {value: true, label: 'Safe to stay'},

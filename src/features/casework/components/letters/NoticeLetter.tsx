@@ -1,11 +1,10 @@
-import {renderLetterText} from '@dewmark/domain';
+import {buildNotice, LETTER_TYPE_LABELS, renderLetterText} from '@dewmark/domain';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {getUserMessage} from '../../../../services/session';
 import {EmptyState, useShowToast} from '../../../../shared/components/ui';
 import {useSession} from '../../../../shared/hooks';
 import type {CaseInput} from '../../caseInput';
 import {useGuardedSave} from '../../hooks/useGuardedSave';
-import {buildNotice, LETTER_TYPE_LABELS} from '../../letterTypes';
 import {LetterLayout} from './LetterLayout';
 import {LetterPreview} from './LetterPreview';
 import {NoticeFields, type NoticeFieldsProps} from './NoticeFields';

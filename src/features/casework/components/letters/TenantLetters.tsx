@@ -1,4 +1,10 @@
-import {splitAddress} from '@dewmark/domain';
+import {
+  EMPTY_NOTICE_OPTIONS,
+  LETTER_TYPE_LABELS,
+  listApplicableLetterTypes,
+  splitAddress,
+  type LetterType,
+} from '@dewmark/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
@@ -8,12 +14,6 @@ import {Row, ScreenHeader} from '../../../../shared/components/layout';
 import {EmptyState} from '../../../../shared/components/ui';
 import {createThemedStyles, SPACING} from '../../../../theme';
 import {useCaseInput} from '../../hooks/useCaseInput';
-import {
-  EMPTY_NOTICE_OPTIONS,
-  LETTER_TYPE_LABELS,
-  listApplicableLetterTypes,
-  type LetterType,
-} from '../../letterTypes';
 import {NoticeLetter} from './NoticeLetter';
 import {SummaryLetter} from './SummaryLetter';
 
