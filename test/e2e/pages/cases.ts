@@ -32,3 +32,16 @@ export async function openCase(page: Page, addressLine: string): Promise<void> {
   await getCaseRow(page, addressLine).click();
   await expect(getCaseHeading(page, addressLine)).toBeVisible();
 }
+
+/** Starts on Case detail and opens the entry of its "More" menu whose label is `name`. */
+export async function chooseMoreAction(page: Page, name: string): Promise<void> {
+  await page.getByRole('button', {name: 'More actions'}).click();
+  await page.getByRole('dialog').getByRole('button', {name}).click();
+}
+
+/** Reloads the app, then opens a case that can be anywhere in a long list. */
+export async function reloadAndOpenCase(page: Page, addressLine: string): Promise<void> {
+  await page.reload();
+  await page.getByRole('searchbox').fill(addressLine);
+  await openCase(page, addressLine);
+}
