@@ -10,5 +10,9 @@ export default defineConfig({
     emptyOutDir: true,
     // The Content Security Policy does not allow `data:` fonts.
     assetsInlineLimit: 0,
+    rolldownOptions: {
+      // React changes less often than the console, so its own chunk stays cached across releases.
+      output: {codeSplitting: {groups: [{name: 'react', test: /node_modules.react-dom/}]}},
+    },
   },
 });

@@ -41,6 +41,13 @@ test.describe('the new user form', () => {
 
     await expect(page.getByLabel('Full name')).toHaveValue('Łucja Wójcik');
   });
+
+  test('returns the focus to its button when discarded', async ({page, webConsole}) => {
+    await webConsole.clickButton('Cancel');
+    await webConsole.clickButton('Discard');
+
+    await expect(page.getByRole('button', {name: 'New user'})).toBeFocused();
+  });
 });
 
 test('warns before disabling a user with unsynced work', async ({

@@ -1,5 +1,6 @@
 import {useEffect, useRef} from 'react';
 import {Outlet, useLocation} from 'react-router';
+import {EmergencyBanner} from '@/features/overview';
 import styles from './AppShell.module.css';
 import {TopBar} from './TopBar';
 
@@ -21,6 +22,7 @@ export function AppShell() {
     <>
       <TopBar />
       <main ref={mainRef} id="content" className={styles.main} tabIndex={-1}>
+        <EmergencyBanner />
         <Outlet />
       </main>
     </>

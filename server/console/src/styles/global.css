@@ -10,6 +10,7 @@ body {
   color: var(--color-text);
   font: var(--font-body);
   overflow-wrap: break-word;
+  text-wrap: pretty;
   -webkit-font-smoothing: antialiased;
 }
 

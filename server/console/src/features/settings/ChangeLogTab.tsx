@@ -10,8 +10,8 @@ const PAGE_SIZE = 25;
 function ChangeLine({label, before, after}: FieldChange) {
   return (
     <p className={styles.change}>
-      {label}:{before !== null && <del>{before}</del>}
-      {before !== null && after !== null && <IoArrowForward />}
+      {label}: {before !== null && <del>{before}</del>}{' '}
+      {before !== null && after !== null && <IoArrowForward />}{' '}
       {after !== null && <ins>{after}</ins>}
     </p>
   );
@@ -30,7 +30,7 @@ const COLUMNS: Column<Schemas['AdminLogEntry']>[] = [
     ),
   },
   {header: 'By', renderCell: ({actor}) => actor.displayName},
-  {header: 'When', renderCell: ({at}) => formatDateTime(at)},
+  {header: 'When', isSingleLine: true, renderCell: ({at}) => formatDateTime(at)},
 ];
 
 /** Has no empty state, because sign-up writes the first entry. */

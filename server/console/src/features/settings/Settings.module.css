@@ -19,17 +19,17 @@
 }
 
 .change {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
-  gap: 0 6px;
+  margin-top: 2px;
   color: var(--color-secondary-text);
   font: var(--font-caption);
   overflow-wrap: anywhere;
 }
 
+.change svg {
+  vertical-align: -2px;
+}
+
 .change ins {
   color: var(--color-text);
-  font-weight: 500;
   text-decoration: none;
 }

@@ -21,7 +21,7 @@ const STEPS = [
   },
   {
     key: 'hasProperties',
-    to: '/properties',
+    to: '/properties/import',
     icon: IoHomeOutline,
     title: 'Import properties',
     description: 'From a CSV or Excel file of your homes',

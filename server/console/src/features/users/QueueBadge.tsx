@@ -18,7 +18,7 @@ export function describeQueuedWork(devices: Devices): string {
 export function QueueBadge({devices}: {devices: Devices}) {
   const queuedWork = describeQueuedWork(devices);
   if (!queuedWork) {
-    return <Caption>Nothing</Caption>;
+    return <Caption>None</Caption>;
   }
   return (
     <Badge tone="info" icon={IoCloudUpload}>

@@ -1,8 +1,9 @@
 import {formatDateTime, ROLE_LABELS} from '@dewmark/domain';
+import {IoCloudUpload} from 'react-icons/io5';
 import {Link} from 'react-router';
 import type {Schemas} from '@/api';
-import {Avatar, Caption, type Column, LinkButton, Table} from '@/ui';
-import {QueueBadge} from './QueueBadge';
+import {Avatar, Badge, Caption, type Column, LinkButton, Table} from '@/ui';
+import {describeQueuedWork} from './QueueBadge';
 import {UserStatusBadge} from './UserStatusBadge';
 import styles from './UserTable.module.css';
 
@@ -25,15 +26,23 @@ function renderLastSync({devices}: UserAccount) {
     .flatMap(device => device.lastSyncAt ?? [])
     .sort()
     .at(-1);
-  return lastSyncAt ? formatDateTime(lastSyncAt) : <Caption>No device</Caption>;
+  return (
+    <>
+      <p>{lastSyncAt ? formatDateTime(lastSyncAt) : <Caption>None</Caption>}</p>
+      {describeQueuedWork(devices) && (
+        <Badge tone="info" icon={IoCloudUpload}>
+          Unsynced work
+        </Badge>
+      )}
+    </>
+  );
 }
 
 const COLUMNS: Column<UserAccount>[] = [
   {header: 'Name', renderCell: renderName},
-  {header: 'Role', renderCell: user => ROLE_LABELS[user.role]},
+  {header: 'Role', isSingleLine: true, renderCell: user => ROLE_LABELS[user.role]},
   {header: 'Status', renderCell: user => <UserStatusBadge isDisabled={user.disabled} />},
-  {header: 'Last sync', renderCell: renderLastSync},
-  {header: 'Queued', renderCell: user => <QueueBadge devices={user.devices} />},
+  {header: 'Last sync', isSingleLine: true, renderCell: renderLastSync},
   {
     header: 'Actions',
     isActions: true,

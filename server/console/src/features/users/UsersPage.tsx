@@ -24,7 +24,7 @@ const FILTER_LABELS = {
   all: 'All',
   active: 'Active',
   disabled: 'Disabled',
-  unsynced: 'Unsynced work',
+  unsynced: 'Unsynced',
 };
 
 export function UsersPage() {

@@ -94,6 +94,18 @@ th:not([aria-sort='none']) > .sortButton {
   color: var(--color-text);
 }
 
+@container (width >= 600px) {
+  .singleLineCell {
+    white-space: nowrap;
+  }
+}
+
+@container (600px <= width < 900px) {
+  .table :is(th, td):not(:last-child) {
+    padding-inline-end: 0;
+  }
+}
+
 @container (width < 600px) {
   .table,
   .table thead,

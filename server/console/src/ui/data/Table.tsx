@@ -8,6 +8,8 @@ export interface Column<Row, SortKey extends string = never> {
   renderCell: (row: Row) => ReactNode;
   /** Makes the column sortable. */
   sortKey?: SortKey;
+  /** Keeps a short value, such as a date, on one line. */
+  isSingleLine?: boolean;
   /** Aligns the cells to the end and hides the header visually. */
   isActions?: boolean;
 }
@@ -133,10 +135,14 @@ export function Table<Row, SortKey extends string = never>({
                   />
                 </td>
               )}
-              {columns.map(({header, isActions, renderCell}, index) => (
+              {columns.map(({header, isSingleLine, isActions, renderCell}, index) => (
                 <td
                   key={header}
-                  className={clsx(index === 0 && styles.nameCell, isActions && styles.actionsCell)}
+                  className={clsx(
+                    index === 0 && styles.nameCell,
+                    isSingleLine && styles.singleLineCell,
+                    isActions && styles.actionsCell,
+                  )}
                   data-label={index > 0 && !isActions ? header : undefined}>
                   <div>{renderCell(row)}</div>
                 </td>

@@ -21,3 +21,8 @@
 .title {
   font-weight: 600;
 }
+
+/* Aligns an action that wraps with the text instead of the icon. */
+.message + * {
+  margin-inline-start: 30px;
+}

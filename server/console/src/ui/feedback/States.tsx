@@ -79,7 +79,8 @@ export function QueryResult<Data>({query, children}: QueryResultProps<Data>) {
   if (query.data !== undefined) {
     return children(query.data);
   }
-  if (hasErrorCode(query.error, 'not_found')) {
+  // A query's parameters come from the URL, so an invalid one is a mistyped link.
+  if (hasErrorCode(query.error, 'not_found', 'validation_failed')) {
     return <NotFoundState />;
   }
   return query.error ? (

@@ -1,7 +1,8 @@
 .tabs {
+  position: relative;
   display: flex;
-  flex-wrap: wrap;
-  column-gap: var(--space-xl);
+  gap: var(--space-xl);
+  overflow-x: auto;
   border-bottom: 1px solid var(--color-border);
 }
 
@@ -9,10 +10,11 @@
   display: flex;
   align-items: center;
   min-height: var(--control-height);
-  margin-bottom: -1px;
   border-bottom: 2px solid transparent;
   color: var(--color-secondary-text);
+  outline-offset: -2px;
   text-decoration: none;
+  white-space: nowrap;
 }
 
 .tab:hover {

@@ -26,6 +26,10 @@ export function FormDialog<Values extends FieldValues>({
 
   return (
     <>
+      {/* First, so that it closes first and the focus can return to the page. */}
+      {isConfirmingDiscard && (
+        <DiscardChangesDialog onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
+      )}
       <Dialog
         {...dialogProps}
         onClose={requestClose}
@@ -41,9 +45,6 @@ export function FormDialog<Values extends FieldValues>({
           {children}
         </Form>
       </Dialog>
-      {isConfirmingDiscard && (
-        <DiscardChangesDialog onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
-      )}
     </>
   );
 }

@@ -2,6 +2,8 @@
   z-index: 2;
   min-width: 220px;
   max-width: 320px;
+  max-height: var(--radix-dropdown-menu-content-available-height);
+  overflow-y: auto;
   padding: var(--space-xs);
   border: 1px solid var(--color-control-border);
   border-radius: var(--radius-card);
