@@ -10,6 +10,7 @@ export const LIMITS = {
   pushBytes: 5 * MEGABYTE,
   importBytes: 50 * MEGABYTE,
   importRows: 250_000,
+  xlsxExportRows: 5000,
   noteLength: 4000,
   nameLength: 120,
   addressLength: 300,
