@@ -1,21 +1,9 @@
+import {AUDIT_ACTIONS} from '@dewmark/domain';
 import {z} from 'zod';
 import {idSchema, instantSchema} from '../../http/schemas';
 import {actorSchema} from '../users/schemas';
 
-const auditActionSchema = z.enum([
-  'caseCreated',
-  'caseEdited',
-  'caseAssigned',
-  'conflictOverwritten',
-  'surveyStarted',
-  'surveyDiscarded',
-  'surveyDiscardIgnored',
-  'surveySealed',
-  'draftValuesOmitted',
-  'lostSealRecorded',
-  'formerAssigneePushed',
-  'clockSkewDetected',
-]);
+const auditActionSchema = z.enum(AUDIT_ACTIONS);
 
 const fieldChangeSchema = z
   .object({label: z.string(), before: z.string().nullable(), after: z.string().nullable()})

@@ -58,7 +58,8 @@ function convertToMilestone(
 }
 
 export function convertToCaseSummary(reader: CaseReader, row: CaseSummaryRow): CaseSummary {
-  const {encryptedHousehold, nextDueAt, milestones, ...columns} = row;
+  const {nextDueAt, reviewState, outstandingWorkCount, workTargetAt, ...caseRow} = row;
+  const {searchVector, encryptedHousehold, milestones, ...columns} = caseRow;
   return {
     ...columns,
     ...decryptJson<Household>(reader.cipher, encryptedHousehold, buildRowLocation('cases', row.id)),

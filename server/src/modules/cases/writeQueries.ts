@@ -1,7 +1,8 @@
-import {findNextMilestone, isDeepEqual, isMilestoneOpen} from '@dewmark/domain';
+import {isDeepEqual, isMilestoneOpen} from '@dewmark/domain';
 import {encryptJson} from '../../crypto/cipher';
 import {isAnyOf} from '../../db/expressions';
 import type {CaseChange} from './caseChange';
+import {computeDerivedColumns} from './derivedColumns';
 import {buildRowLocation, type Household} from './loadCases';
 import type {Case} from './schemas';
 
@@ -43,7 +44,7 @@ const addCaseRowWrite: AddWrites = ({database, batch, cipher}, before, after) =>
   const row = {
     ...columns,
     encryptedHousehold: encryptJson(cipher, household, buildRowLocation('cases', id)),
-    nextDueAt: findNextMilestone(milestones)?.dueAt ?? null,
+    ...computeDerivedColumns(after),
   };
   batch.addWrite(
     before
