@@ -21,7 +21,7 @@ import {buildPhotoKey} from '../photos/service';
 /** A sealed document that matches its hash and signature. */
 export type VerifiedSeal = SealedDocument & Pick<ChainEntry, 'sealHash' | 'prevSealHash' | 'keyId'>;
 
-/** Returns the original bytes, or null if they are missing or fail authentication. */
+/** Returns the original bytes, or null if they are missing or do not match `photo.sha256`. */
 export type ReadPhoto = (photo: Photo) => Promise<Buffer | null>;
 
 /** Everything that the report and the evidence bundle of one case are made from. */
@@ -57,8 +57,11 @@ async function createPhotoReader(
   const photoIds = photos.map(photo => photo.id);
   const rows = await selectPhotos(context.database, orgId, photoIds);
   const uploadedIds = new Set(rows.filter(row => row.caseId === caseId).map(row => row.id));
-  return async ({id, sha256}) =>
-    uploadedIds.has(id) ? storage.getObject(buildPhotoKey({orgId, id, sha256}, 'original')) : null;
+  return async ({id, sha256}) => {
+    const key = buildPhotoKey({orgId, id, sha256}, 'original');
+    const bytes = uploadedIds.has(id) ? await storage.getObject(key) : null;
+    return bytes && computeSha256(bytes) === sha256 ? bytes : null;
+  };
 }
 
 export async function loadDocumentSource(

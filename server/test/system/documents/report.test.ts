@@ -1,7 +1,7 @@
 import type {MarkupShape, SurveyRecord} from '@dewmark/domain';
 import sharp from 'sharp';
 import {describe, expect, test} from 'vitest';
-import {createDocumentCase} from '../../documents/fixtures';
+import {createDocumentCase, replaceSealHash} from '../../documents/fixtures';
 import {buildFinalisedCorrection, buildPhoto, renameRooms} from '../../support/builders';
 import {startTestServer} from '../../support/server';
 import {extractText, locateColor} from './poppler';
@@ -52,6 +52,17 @@ describe('the reports of a corrected survey', async () => {
   test('do not treat a later visit as a correction', () => {
     expect(text).not.toContain('Superseded');
   });
+});
+
+test('warns that the history is incomplete when a correction does not match its seal', async () => {
+  const {lead, surveyor, sealSurvey} = await createDocumentCase(server);
+  const {survey, reportPath} = await sealSurvey();
+  const {surveyId} = await surveyor.sealSurvey(buildFinalisedCorrection(survey));
+  await replaceSealHash(server, surveyId);
+
+  const {bytes} = await lead.get(reportPath);
+
+  expect(extractText(bytes)).toContain('Version history may be incomplete');
 });
 
 describe('text', () => {

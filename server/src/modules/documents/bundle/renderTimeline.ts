@@ -11,8 +11,7 @@ import {
   MILESTONE_BASIS_LABELS,
   MILESTONE_LABELS,
   MILESTONE_STATE_LABELS,
-  type MilestoneState,
-  type StatusTone,
+  MILESTONE_STATE_TONES,
   TIMING_PROBLEM_LABELS,
 } from '@dewmark/domain';
 import type {AuditEvent} from '../../audit/schemas';
@@ -27,15 +26,6 @@ import {createFields, createHeading} from '../pdf/sections';
 import {type Column, createRow, createTable} from '../pdf/table';
 import {TEXT_STYLES} from '../pdf/theme';
 import type {DocumentSource} from '../source';
-
-const STATE_TONES: Record<MilestoneState, StatusTone> = {
-  pending: 'success',
-  dueSoon: 'warning',
-  overdue: 'danger',
-  met: 'success',
-  missed: 'danger',
-  notRequired: 'neutral',
-};
 
 interface TimelineEntry extends Pick<AuditEvent, 'at' | 'actor'> {
   title: string;
@@ -64,7 +54,10 @@ const MILESTONE_COLUMNS: Column<Milestone>[] = [
     label: 'State',
     width: 62,
     createCell: ({state}, width) =>
-      createBadge({label: MILESTONE_STATE_LABELS[state], tone: STATE_TONES[state]}, width),
+      createBadge(
+        {label: MILESTONE_STATE_LABELS[state], tone: MILESTONE_STATE_TONES[state]},
+        width,
+      ),
   },
 ];
 

@@ -10,10 +10,16 @@ const RULE_THICKNESS = 0.6;
 export const BADGE_PADDING = 6;
 
 /**
- * Inter's contextual alternates would print "->" as an arrow and "2x3" as "2×3". PDFKit passes this
- * map to fontkit; its types declare only the list form, which cannot turn a feature off.
+ * Inter's substitutions would print "->" as an arrow and "2x3" as "2×3". Mark positioning is slow,
+ * and composed (NFC) letters do not need it. PDFKit passes this map to fontkit; its types declare
+ * only the list form, which cannot turn a feature off.
  */
-const FONT_FEATURES = {calt: false, ccmp: false} as unknown as PDFKit.Mixins.OpenTypeFeatures[];
+const FONT_FEATURES = {
+  calt: false,
+  ccmp: false,
+  mark: false,
+  mkmk: false,
+} as unknown as PDFKit.Mixins.OpenTypeFeatures[];
 
 export function createRectangle(width: number, height: number, color: string, radius = 0): Shape {
   return {x: 0, y: 0, draw: pdf => pdf.roundedRect(0, 0, width, height, radius).fill(color)};

@@ -90,9 +90,10 @@ function createValueColumns(
 function createNotes({fields}: DescribedItem): Block[] {
   return fields
     .filter(field => field.isLongText)
-    .flatMap(({value, isGenerated}) =>
-      createText(value, isGenerated ? TEXT_STYLES.caption : TEXT_STYLES.cell),
-    );
+    .flatMap(({value, isGenerated}) => [
+      createSpacer(2),
+      ...createText(value, isGenerated ? TEXT_STYLES.caption : TEXT_STYLES.cell),
+    ]);
 }
 
 function createGroupRow({title, fields}: DescribedItem, hasChildren: boolean): Block[] {

@@ -15,7 +15,6 @@ import {createBrandedLayout} from '../pdf/brandedLayout';
 import {createText} from '../pdf/elements';
 import {renderPdf} from '../pdf/renderPdf';
 import {
-  createBanner,
   createFields,
   createHeading,
   createPanel,
@@ -32,7 +31,7 @@ import {
   type TableOptions,
 } from './itemTable';
 import {createPhotoSchedule} from './photoSchedule';
-import {createVersionHistory, listVersions} from './versionHistory';
+import {createVersionHistory, createVersionWarnings, listVersions} from './versionHistory';
 
 const FIRST_PAGE_SECTION_IDS: SurveySectionId[] = ['visit', 'conclusion', 'works'];
 
@@ -50,15 +49,10 @@ const SECTION_TABLES: Partial<Record<SurveySectionId, TableOptions>> = {
   instruments: {titleLabel: 'Type'},
   fabric: {titleLabel: 'Element and layer', isGrouped: true},
   hazards: {titleLabel: 'Hazard', statusLabel: 'Band', omittedLabels: ['Serious hazard', 'Scale']},
+  radon: {titleLabel: 'Measurement'},
   airQuality: {titleLabel: 'Location'},
   roomTemperatures: {titleLabel: 'Room'},
 };
-
-function createSupersededBanner(seal: VerifiedSeal, versions: VerifiedSeal[]): Block[] {
-  const latest = versions.at(-1) ?? seal;
-  const detail = `This survey was corrected. Use version ${latest.version}, sealed ${formatDateTime(latest.sealedAt)}.`;
-  return latest === seal ? [] : [createBanner({label: 'Superseded', tone: 'danger'}, detail)];
-}
 
 /** A correction's own start time is when it was opened, so the visit is dated by the original. */
 function createVisitDetails(
@@ -135,7 +129,7 @@ export function renderReport(source: DocumentSource, seal: VerifiedSeal): AsyncG
     uprn: seal.uprn,
   };
   const opening = [
-    createSupersededBanner(seal, versions),
+    ...createVersionWarnings(source, seal, versions),
     createVisitDetails(seal, versions, sections),
   ];
   return renderPdf(

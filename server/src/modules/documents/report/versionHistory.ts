@@ -2,10 +2,10 @@ import {diffSurveys, formatDateTime, joinLabelParts} from '@dewmark/domain';
 import {formatActor, formatChange} from '../formatting';
 import type {Block} from '../pdf/blocks';
 import {createText} from '../pdf/elements';
-import {createHeading} from '../pdf/sections';
+import {createBanner, createHeading} from '../pdf/sections';
 import {type Column, createRow, createTable} from '../pdf/table';
 import {TEXT_STYLES} from '../pdf/theme';
-import type {VerifiedSeal} from '../source';
+import type {DocumentSource, VerifiedSeal} from '../source';
 
 function findParent(seal: VerifiedSeal, seals: VerifiedSeal[]): VerifiedSeal | undefined {
   return seals.find(({survey}) => survey.id === seal.parentId);
@@ -19,6 +19,27 @@ function findOriginal(seal: VerifiedSeal, seals: VerifiedSeal[]): VerifiedSeal {
 /** Returns the original of `seal` and its corrections, oldest first. Other visits are left out. */
 export function listVersions(seal: VerifiedSeal, seals: VerifiedSeal[]): VerifiedSeal[] {
   return seals.filter(other => findOriginal(other, seals) === findOriginal(seal, seals));
+}
+
+export function createVersionWarnings(
+  {caseCopy, seals}: DocumentSource,
+  current: VerifiedSeal,
+  versions: VerifiedSeal[],
+): Block[][] {
+  const warnings: Block[][] = [];
+  const latest = versions.at(-1) ?? current;
+  if (latest !== current) {
+    const detail = `This survey was corrected. Use version ${latest.version}, sealed ${formatDateTime(latest.sealedAt)}.`;
+    warnings.push([createBanner({label: 'Superseded', tone: 'danger'}, detail)]);
+  }
+  if (caseCopy.chain.filter(entry => entry.caseId === caseCopy.id).length > seals.length) {
+    const detail =
+      'Another survey of this case does not match its seal. It may be another version of this one.';
+    warnings.push([
+      createBanner({label: 'Version history may be incomplete', tone: 'danger'}, detail),
+    ]);
+  }
+  return warnings;
 }
 
 function createDetails(seal: VerifiedSeal, versions: VerifiedSeal[], width: number): Block[] {
