@@ -16,6 +16,8 @@ export interface CaseChangeRequest {
   caseId: string;
   /** Every UPRN that `apply` may give the case, so that those properties are locked too. */
   uprns?: string[];
+  /** An import records history, so webhooks report only its recent events. */
+  isImport?: boolean;
   /**
    * Returns the changed case without mutating `storedCase`, which is undefined for a new id.
    * It checks the principal's access, and may be called again if the transaction is retried.
