@@ -7,7 +7,7 @@ import {createInMemoryServer} from '../inMemoryServer';
 import {createTestOrganisation} from '../organisation';
 import {createFakeAppServices} from './fakeAppServices';
 
-const WINDOW_SIZES = {phone: {width: 390, height: 844}, tablet: {width: 1180, height: 820}};
+export const WINDOW_SIZES = {phone: {width: 390, height: 844}, tablet: {width: 1180, height: 820}};
 
 const sessionManagers: SessionManager[] = [];
 
@@ -15,7 +15,7 @@ afterEach(async () => {
   await act(() => Promise.all(sessionManagers.splice(0).map(manager => manager.close())));
 });
 
-function getSession(sessionManager: SessionManager): Session {
+export function getSession(sessionManager: SessionManager): Session {
   const state = sessionManager.getState();
   if (state.status !== 'signedIn') {
     throw new Error(`Expected status signedIn, received ${state.status}`);

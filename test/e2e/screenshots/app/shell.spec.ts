@@ -1,3 +1,5 @@
+import {DAY_MS} from '@dewmark/domain';
+import {createCase} from '../../pages/cases';
 import {test} from '../../support/fixtures';
 import {getSeededAccount} from '../../support/seededAccounts';
 
@@ -53,4 +55,38 @@ test('settings', async ({device, page, saveScreenshot}) => {
   await page.getByRole('button', {name: 'Change password'}).click();
   await page.getByRole('button', {name: 'Save password'}).click();
   await saveScreenshot('settings-change-password');
+});
+
+test('sync queue', async ({api, device, organisation, page, saveScreenshot}) => {
+  await device.signIn(organisation.surveyor);
+  await device.setOffline(true);
+  await createCase(page, {uprn: '999000120945', address: '14 Alder Road, Millbeck, MB4 2QT'});
+  await device.restart();
+  await device.openTab('Sync');
+  await page.getByText('Storage used').waitFor();
+  await saveScreenshot('sync-offline');
+
+  await device.openTab('Settings');
+  await page.getByRole('button', {name: 'Sign out'}).click();
+  await saveScreenshot('settings-sign-out');
+  await page.getByRole('button', {name: 'Stay signed in'}).click();
+
+  await page.route('**/sync/push', route => {
+    const itemId = route.request().postDataJSON().items[0].id;
+    const title = 'Another case has that reference';
+    return route.fulfill({
+      status: 422,
+      json: {status: 422, code: 'validation_failed', title, detail: title, itemId},
+    });
+  });
+  await device.setClockOffsetMs(3 * DAY_MS);
+  await device.setOffline(false);
+  await device.openTab('Sync');
+  await page.getByRole('button', {name: 'Retry'}).waitFor();
+  await saveScreenshot('sync-failed');
+
+  await api.disableUser(organisation.surveyor);
+  await page.getByRole('button', {name: 'Sync now'}).click();
+  await page.getByText('Sync paused').last().waitFor();
+  await saveScreenshot('sync-disabled');
 });
