@@ -15,11 +15,25 @@ import {SealCard} from './SealCard';
 import {SectionHeading, SectionItem} from './SectionRows';
 import {StatusCard} from './StatusCard';
 
+const MAX_SCROLL_ATTEMPT_COUNT = 5;
+
 export function ReportBody({survey, caseDetail}: SurveyProps) {
   const {record} = survey;
   const listRef = useRef<FlashListRef<ReportRow>>(null);
   const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
   const rows = useMemo(() => buildReportRows(record), [record]);
+
+  // Rows above the target have estimated heights, so a long jump moves it as they are measured.
+  async function scrollToRow(index: number) {
+    const getRowOffset = () => listRef.current?.getLayout(index)?.y;
+    for (let attemptCount = 0; attemptCount < MAX_SCROLL_ATTEMPT_COUNT; attemptCount += 1) {
+      const previousOffset = getRowOffset();
+      await listRef.current?.scrollToIndex({index});
+      if (getRowOffset() === previousOffset) {
+        return;
+      }
+    }
+  }
 
   function renderRow(row: ReportRow) {
     switch (row.kind) {
@@ -41,10 +55,7 @@ export function ReportBody({survey, caseDetail}: SurveyProps) {
         sidebar={
           <>
             <StatusCard survey={survey} caseDetail={caseDetail} />
-            <ReportContents
-              rows={rows}
-              onSelectRow={index => listRef.current?.scrollToIndex({index})}
-            />
+            <ReportContents rows={rows} onSelectRow={scrollToRow} />
           </>
         }
         footer={
