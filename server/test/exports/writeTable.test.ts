@@ -1,3 +1,6 @@
+import {Readable} from 'node:stream';
+import {buffer} from 'node:stream/consumers';
+import {LIMITS} from '@dewmark/domain';
 import {parse} from 'csv-parse/sync';
 import {strFromU8, unzipSync} from 'fflate';
 import {readSheet} from 'read-excel-file/node';
@@ -12,8 +15,13 @@ const TEXTS = [
   ['a 12-digit UPRN', '100023336956'],
 ];
 
-async function writeCell(format: TableFormat, value: string | number | Date): Promise<Buffer> {
-  return (await writeTable(format, [{header: 'Value', getValue: () => value}], [{}])).bytes;
+async function writeCell(
+  format: TableFormat,
+  value: string | number | Date,
+  header = 'Value',
+): Promise<Buffer> {
+  const {bytes} = await writeTable(format, [{header, getValue: () => value}], [{}]);
+  return buffer(Readable.from(bytes));
 }
 
 describe('CSV', () => {
@@ -29,6 +37,10 @@ describe('CSV', () => {
 
   test.each(['=1+1', '+1+1', '-1+1', '@SUM(A1)', '\t=1'])('escapes the formula %j', async text => {
     expect(readCell(await writeCell('csv', text))).toBe(`'${text}`);
+  });
+
+  test('escapes a formula in a header', async () => {
+    expect((await writeCell('csv', 1, '=1+1')).toString()).toBe("\uFEFF'=1+1\r\n1\r\n");
   });
 
   test('does not escape a negative number', async () => {
@@ -51,6 +63,12 @@ describe('XLSX', () => {
       expect(await readCell(await writeCell('xlsx', text))).toBe(text);
     },
   );
+
+  test('refuses more rows than the limit', async () => {
+    const rows = Array.from({length: LIMITS.xlsxExportRows + 1});
+
+    await expect(writeTable('xlsx', [], rows)).rejects.toThrow('Choose CSV instead');
+  });
 
   test('writes no formula element', async () => {
     const files = unzipSync(await writeCell('xlsx', '=1+1'));

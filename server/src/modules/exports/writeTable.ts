@@ -1,6 +1,9 @@
-import {convertToLondonDate, convertToLondonTime} from '@dewmark/domain';
-import {stringify} from 'csv-stringify/sync';
+import {Readable} from 'node:stream';
+import {convertToLondonDate, convertToLondonTime, formatNumber, LIMITS} from '@dewmark/domain';
+import {stringify} from 'csv-stringify';
 import type {Cell} from 'write-excel-file/node';
+import type {BinaryContent} from '../../http/defineRoute';
+import {createFieldError} from '../../http/errors';
 
 export const TABLE_CONTENT_TYPES = {
   csv: 'text/csv',
@@ -28,8 +31,10 @@ function formatLondonDateTime(date: Date, separator: string): string {
   return convertToLondonDate(instant) + separator + convertToLondonTime(instant);
 }
 
-function writeCsv(headers: string[], rows: CellValue[][]): Buffer {
-  const text = stringify([headers, ...rows], {
+function writeCsv(headers: string[], rows: AsyncIterable<CellValue[]>): Readable {
+  const stringifier = stringify({
+    header: true,
+    columns: headers,
     // Without a byte order mark, Excel reads the file as Windows-1252.
     bom: true,
     record_delimiter: 'windows',
@@ -38,7 +43,7 @@ function writeCsv(headers: string[], rows: CellValue[][]): Buffer {
     quoted_match: /[;\t\r\n]/,
     cast: {date: date => formatLondonDateTime(date, ' ')},
   });
-  return Buffer.from(text);
+  return Readable.from(rows).compose(stringifier);
 }
 
 function convertToXlsxCell(value: CellValue): Cell {
@@ -56,7 +61,21 @@ function computeColumnWidth(values: (CellValue | undefined)[]): number {
   return Math.min(contentWidth, MAX_COLUMN_WIDTH);
 }
 
-async function writeXlsx(headers: string[], rows: CellValue[][]): Promise<Buffer> {
+/** A workbook is built in memory and blocks the event loop meanwhile, so its size is limited. */
+async function collectXlsxRows(source: AsyncIterable<CellValue[]>): Promise<CellValue[][]> {
+  const rows: CellValue[][] = [];
+  for await (const row of source) {
+    rows.push(row);
+    if (rows.length > LIMITS.xlsxExportRows) {
+      const message = `An Excel download holds up to ${formatNumber(LIMITS.xlsxExportRows)} rows. Choose CSV instead.`;
+      throw createFieldError('validation_failed', 'format', message);
+    }
+  }
+  return rows;
+}
+
+async function writeXlsx(headers: string[], source: AsyncIterable<CellValue[]>): Promise<Buffer> {
+  const rows = await collectXlsxRows(source);
   const {default: writeXlsxFile} = await import('write-excel-file/node');
   const headerCells = headers.map((value): Cell => ({value, fontWeight: 'bold'}));
   const columns = headers.map((header, index) => ({
@@ -66,14 +85,23 @@ async function writeXlsx(headers: string[], rows: CellValue[][]): Promise<Buffer
   return writeXlsxFile(sheet, {columns, stickyRowsCount: 1}).toBuffer();
 }
 
-/** Writes a file for a spreadsheet, in which no cell can become a formula. */
+async function* readCellValues<Row>(
+  columns: readonly TableColumn<Row>[],
+  rows: Iterable<Row> | AsyncIterable<Row>,
+): AsyncGenerator<CellValue[]> {
+  for await (const row of rows) {
+    yield columns.map(column => column.getValue(row));
+  }
+}
+
+/** Writes a file for a spreadsheet, in which no cell can become a formula. CSV is streamed. */
 export async function writeTable<Row>(
   format: TableFormat,
   columns: readonly TableColumn<Row>[],
-  rows: readonly Row[],
-): Promise<{contentType: string; bytes: Buffer}> {
+  rows: Iterable<Row> | AsyncIterable<Row>,
+): Promise<BinaryContent> {
   const headers = columns.map(column => column.header);
-  const values = rows.map(row => columns.map(column => column.getValue(row)));
+  const values = readCellValues(columns, rows);
   const bytes = format === 'csv' ? writeCsv(headers, values) : await writeXlsx(headers, values);
   return {contentType: TABLE_CONTENT_TYPES[format], bytes};
 }
