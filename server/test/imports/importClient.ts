@@ -35,12 +35,12 @@ export async function createImportClient(server: TestServer, collection: 'proper
     previewFile: async (content: FileContent, query?: Query) =>
       requireSuccess(await postFile<ImportPreview>('/preview', content, query)),
 
-    async listProperties() {
+    listProperties: async () => {
       const {items} = requireSuccess(await lead.get<PropertyPage>('/properties', {limit: '500'}));
       return items.map(({openCaseCount, ...property}) => property);
     },
 
-    async getFirstCase() {
+    getFirstCase: async () => {
       const {items} = requireSuccess(await lead.get<CasePage>('/cases'));
       return lead.getCase(items[0]!.id);
     },

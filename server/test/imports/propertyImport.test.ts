@@ -135,8 +135,8 @@ test('the rejected rows come with their reasons and original cells', async () =>
   });
 
   expect(bytes.toString().trim().split('\r\n')).toEqual([
-    'Original row,Why it was rejected,UPRN,Address',
-    "3,UPRN is “X2”. A UPRN has digits only.,X2,'=1+1",
+    'Original row,Why it was rejected,UPRN,Address,Extra cells',
+    "3,UPRN is “X2”. A UPRN has digits only.,X2,'=1+1,",
   ]);
 });
 

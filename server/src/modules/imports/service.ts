@@ -12,7 +12,7 @@ import {NO_PROGRESS, upsertProgress} from './queries';
 import {type FieldDefinitions, findMappingProblem} from './reader/columns';
 import {parseLeadingRows, type SheetRow} from './reader/parseSheet';
 import {createFileError} from './reader/readSheets';
-import {MAX_COLUMN_COUNT, readDataRows, readTable, type Table} from './reader/readTable';
+import {readDataRows, readTable, type Table} from './reader/readTable';
 import type {ImportDryRun, ImportPreview, ImportResult, RejectedRow} from './schemas';
 
 const SAMPLE_VALUE_COUNT = 3;
@@ -117,6 +117,19 @@ export async function runImport<Field extends string, Item extends PlanItem>(
   };
 }
 
+async function* readRejectedRows(
+  table: Table<string>,
+  rejectedRows: RejectedRow[],
+): AsyncGenerator<SheetRow & RejectedRow> {
+  const reasonsByRowNumber = new Map(rejectedRows.map(row => [row.rowNumber, row.reason]));
+  for await (const row of readDataRows(table)) {
+    const reason = reasonsByRowNumber.get(row.rowNumber);
+    if (reason) {
+      yield {...row, reason};
+    }
+  }
+}
+
 /** The file keeps the original columns, so that it can be corrected and imported. */
 export async function writeRejectedRows<Field extends string, Item extends PlanItem>(
   importer: Importer<Field, Item>,
@@ -125,27 +138,19 @@ export async function writeRejectedRows<Field extends string, Item extends PlanI
 ): Promise<BinaryContent> {
   const table = await readMappedTable(importer.definitions, request);
   const {rejectedRows} = await importer.createPlan(request, table);
-  const reasonsByRowNumber = new Map(rejectedRows.map(row => [row.rowNumber, row.reason]));
-  const rows: (SheetRow & RejectedRow)[] = [];
-  for await (const row of readDataRows(table)) {
-    const reason = reasonsByRowNumber.get(row.rowNumber);
-    if (reason) {
-      rows.push({...row, reason});
-    }
-  }
-  const cellCount = rows.reduce(
-    (count, row) => Math.max(count, row.cells.length),
-    table.headers.length,
-  );
   const columns: TableColumn<SheetRow & RejectedRow>[] = [
     {header: 'Original row', getValue: row => row.rowNumber},
     {header: 'Why it was rejected', getValue: row => row.reason},
-    ...Array.from({length: Math.min(cellCount, MAX_COLUMN_COUNT)}, (_, index) => ({
-      header: table.headers[index] ?? '',
+    ...table.headers.map((header, index) => ({
+      header,
       getValue: (row: SheetRow) => row.cells[index] ?? '',
     })),
+    {
+      header: 'Extra cells',
+      getValue: row => row.cells.slice(table.headers.length).filter(Boolean).join(', '),
+    },
   ];
-  return writeTable(format, columns, rows);
+  return writeTable(format, columns, readRejectedRows(table, rejectedRows));
 }
 
 export function writeTemplate<Field extends string, Item extends PlanItem>(

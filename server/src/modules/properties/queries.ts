@@ -1,6 +1,5 @@
 import {sql} from 'kysely';
 import type {Database} from '../../db/connection';
-import {isAnyOf} from '../../db/expressions';
 import type {Property} from './schemas';
 
 const PROPERTY_COLUMNS = ['uprn', 'address', 'lat', 'lng'] as const;
@@ -20,17 +19,20 @@ export function findProperty(
     .executeTakeFirst();
 }
 
+/** The lateral join forces one index probe per UPRN; `= ANY` would scan a newly imported register. */
 export async function selectPropertiesByUprn(
   database: Database,
   orgId: string,
   uprns: string[],
 ): Promise<Map<string, Property>> {
-  const properties = await database
-    .selectFrom('properties')
-    .select(PROPERTY_COLUMNS)
-    .where('orgId', '=', orgId)
-    .where(isAnyOf('uprn', uprns))
-    .execute();
+  const {rows: properties} = await sql<Property>`
+    SELECT property.*
+    FROM unnest(${uprns}::text[]) AS requested_uprn, LATERAL (
+      SELECT uprn, address, lat, lng FROM properties
+      WHERE org_id = ${orgId} AND uprn = requested_uprn
+      LIMIT 1
+    ) AS property
+  `.execute(database);
   return new Map(properties.map(property => [property.uprn, property]));
 }
 

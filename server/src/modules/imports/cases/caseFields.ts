@@ -80,6 +80,7 @@ export const CASE_FIELDS = {
       'Summary sent',
       'Written summary sent',
       'Summary done',
+      'Written summary done',
       'Summary issued',
       'Written summary',
     ).concat('Summary date'),

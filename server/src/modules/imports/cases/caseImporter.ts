@@ -39,6 +39,10 @@ function describeHazards({row, record}: CaseItem): string {
   return joinLabelParts(hazards, row.isEmergency ? 'Emergency' : null);
 }
 
+function describeAssignee({effect, row}: CaseItem): string {
+  return effect === 'new' ? (row.assignee?.displayName ?? 'Unassigned') : 'No change';
+}
+
 async function saveCase(
   {context, principal}: ImportRequest,
   {rowNumber, record, newEvents}: CaseItem,
@@ -93,7 +97,7 @@ export const caseImporter: Importer<CaseField, CaseItem> = {
     Reference: ({row}) => row.externalRef,
     Reported: ({record}) => formatDateTime(record.reportedAt),
     Hazards: describeHazards,
-    'Assigned to': ({row}) => row.assignee?.displayName ?? 'Unassigned',
+    'Assigned to': describeAssignee,
     'Already done': describeMilestones,
   },
   createPlan: planCases,

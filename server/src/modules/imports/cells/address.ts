@@ -65,8 +65,12 @@ function joinDistinctParts(lines: string[]): string {
     .split(/[,\r\n]/)
     .map(collapseWhitespace)
     .filter(Boolean);
-  const keys = parts.map(part => part.toLowerCase().replaceAll(' ', ''));
-  return parts.filter((_part, index) => keys.indexOf(keys[index] ?? '') === index).join(', ');
+  const partsByKey = new Map<string, string>();
+  for (const part of parts) {
+    const key = part.toLowerCase().replaceAll(' ', '');
+    partsByKey.set(key, partsByKey.get(key) ?? part);
+  }
+  return [...partsByKey.values()].join(', ');
 }
 
 /** Joins the address columns in postal order. Returns null if none of them identifies a building. */

@@ -5,7 +5,7 @@ import {type FieldDefinitions, type Mapping, recogniseColumns} from './columns';
 import {parseLeadingRows, parseSheet, type SheetRow} from './parseSheet';
 import {createFileError, readSheets, type Sheet} from './readSheets';
 
-export const MAX_COLUMN_COUNT = 500;
+const MAX_COLUMN_COUNT = 500;
 /** No heading is a long number, so a row that has one is data. */
 const LONG_NUMBER_PATTERN = /^\d{5,}$/;
 
