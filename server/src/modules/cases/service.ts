@@ -6,7 +6,7 @@ import {
   validateCaseRecord,
 } from '@dewmark/domain';
 import type {Context} from '../../dependencies';
-import {encodeCursor} from '../../http/cursor';
+import {buildPage} from '../../http/cursor';
 import {ApiError, assertNoFieldErrors, createFieldError} from '../../http/errors';
 import type {Principal} from '../auth/principal';
 import {appendEvent} from '../events/service';
@@ -46,12 +46,8 @@ export async function listCases(
     cursor,
     limit: limit + 1,
   });
-  const items = rows.slice(0, limit).map(row => convertToCaseSummary(reader, row));
-  const lastItem = rows.length > limit ? items.at(-1) : undefined;
-  return {
-    items,
-    nextCursor: lastItem ? encodeCursor({reportedAt: lastItem.reportedAt, id: lastItem.id}) : null,
-  };
+  const {items, nextCursor} = buildPage(rows, limit, ({reportedAt, id}) => ({reportedAt, id}));
+  return {items: items.map(row => convertToCaseSummary(reader, row)), nextCursor};
 }
 
 function insertCase(context: Context, principal: Principal, newCase: NewCase): Promise<Case> {
