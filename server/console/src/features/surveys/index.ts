@@ -1,0 +1,4 @@
+export {ChangeList} from './ChangeList';
+export {PhotoGrid} from './PhotoGrid';
+export {SurveyReport} from './SurveyReport';
+export {VerificationCard} from './VerificationCard';
