@@ -7,7 +7,7 @@ import {tmpdir, userInfo} from 'node:os';
 import path from 'node:path';
 import {parseEnv, promisify} from 'node:util';
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
+export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server');
 const DEFAULT_DATABASE_URL = 'postgres://localhost:5432/dewmark_dev';
 const LISTENING_PATTERN = /Dewmark server listening on (http:\/\/[\d.:]+)/;
@@ -43,7 +43,7 @@ function readConfiguredDatabaseUrl(): string {
   return process.env.DATABASE_URL ?? fileUrl ?? DEFAULT_DATABASE_URL;
 }
 
-function buildDatabaseUrl(databaseName: string): string {
+export function buildDatabaseUrl(databaseName: string): string {
   const url = new URL(`/${databaseName}`, readConfiguredDatabaseUrl());
   url.search = new URL(readConfiguredDatabaseUrl()).search;
   url.username ||= process.env.PGUSER ?? userInfo().username;
@@ -51,11 +51,11 @@ function buildDatabaseUrl(databaseName: string): string {
 }
 
 /** Runs a statement that cannot run while connected to the database that it names. */
-function executeAdminSql(sql: string): Promise<void> {
+export function executeAdminSql(sql: string): Promise<void> {
   return executeSql(buildDatabaseUrl('postgres'), sql);
 }
 
-function dropDatabase(databaseName: string): Promise<void> {
+export function dropDatabase(databaseName: string): Promise<void> {
   return executeAdminSql(`DROP DATABASE IF EXISTS ${databaseName} WITH (FORCE)`);
 }
 
@@ -84,7 +84,7 @@ export async function runAndRestoreBackup<Result>(
   }
 }
 
-function waitForBaseUrl(serverProcess: ChildProcessWithoutNullStreams): Promise<string> {
+export function waitForBaseUrl(serverProcess: ChildProcessWithoutNullStreams): Promise<string> {
   return new Promise((resolve, reject) => {
     let output = '';
     const appendOutput = (chunk: Buffer) => {
