@@ -39,7 +39,7 @@ export function createDraftEditor(surveyId: string) {
     session: Session,
   ): DraftEditor => {
     const id = session.createId();
-    // Reads and writes take turns, so a read never contains an edit that is still pending.
+    // Reads and writes are serialised, so a read never contains an edit that is still pending.
     const runExclusive = pLimit(1);
     let isReloadQueued = false;
 

@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
 import {test as baseTest} from '../../app/survey/fixtures';
 import {waitUntilSaved} from '../../pages/wizard';
 
@@ -6,6 +6,8 @@ export const test = baseTest.extend<{captureWizard(name: string): Promise<void>}
   captureWizard: ({page, saveScreenshot}, provide) =>
     provide(async name => {
       await waitUntilSaved(page);
+      const thumbnails = page.getByRole('button', {name: /^Photo \d/});
+      await expect(thumbnails.filter({hasNot: page.locator('img')})).toHaveCount(0);
       await saveScreenshot(name);
     }),
 });

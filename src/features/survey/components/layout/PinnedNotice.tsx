@@ -7,8 +7,7 @@ import {SPACING} from '../../../../theme';
 export const PINNED_TEXT_SCALE = 1.3;
 
 /** Holds a banner above or below a step's scrolling content. */
-export function PinnedNotice({edge, children}: {edge: 'top' | 'bottom'; children: ReactNode}) {
+export function PinnedNotice({children}: {children: ReactNode}) {
   const paddingHorizontal = useScreenPadding();
-  const paddingBottom = edge === 'bottom' ? SPACING.md : 0;
-  return <View style={{paddingHorizontal, paddingTop: SPACING.md, paddingBottom}}>{children}</View>;
+  return <View style={{paddingHorizontal, paddingVertical: SPACING.md}}>{children}</View>;
 }

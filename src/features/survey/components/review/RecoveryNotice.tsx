@@ -31,7 +31,7 @@ export function RecoveryNotice() {
   return (
     <Banner
       tone="warning"
-      title="Check this survey, then finalise it again"
+      title="This survey needs your review"
       message={[notice.message, ...notice.details.map(detail => `• ${detail}`)].join('\n')}
       action={failedPhotoCount > 0 ? deleteAction : {label: 'Dismiss', onPress: dismissNotice}}
     />

@@ -11,7 +11,7 @@ export function SaveErrorBanner() {
     return null;
   }
   return (
-    <PinnedNotice edge="top">
+    <PinnedNotice>
       <Banner
         tone="danger"
         title="Keep this survey open"

@@ -33,7 +33,7 @@ function FinaliseBar() {
   return (
     <>
       {problem !== null && (
-        <PinnedNotice edge="bottom">
+        <PinnedNotice>
           <Banner tone="danger" title="This survey cannot be finalised yet" message={problem} />
         </PinnedNotice>
       )}
