@@ -106,7 +106,7 @@ export async function wasEverAssigned(
 
 /**
  * Locks the case's property and `otherUprns` until the transaction ends, in one fixed order to
- * avoid deadlocks. Also reads the clock settings, which saves every change a round trip.
+ * avoid deadlocks. Also reads the organisation's settings, which saves a round trip.
  */
 export function lockProperties(
   transaction: Database,
@@ -127,6 +127,7 @@ export function lockProperties(
   return transaction
     .selectFrom('organisations')
     .select(['clockDefaults', 'bankHolidays', lockedUprns.as('lockedUprns')])
+    .select(sql<boolean>`encrypted_webhook_endpoint IS NOT NULL`.as('hasWebhookEndpoint'))
     .where('id', '=', orgId)
     .executeTakeFirstOrThrow();
 }
