@@ -14,7 +14,7 @@ import {
 import type {TestUser} from '../../../support/organisation';
 import type {OrganisationApi} from '../../support/api';
 
-export const CORRECTION_REASON = 'Cause confirmed after the roof was inspected';
+const CORRECTION_REASON = 'Cause confirmed after the roof was inspected';
 const FIRST_VERSION_REASONS = 'Condensation on a cold wall';
 
 /** Seals version 1 of a survey of 14 Alder Road, as if `surveyor` had used another device. */
