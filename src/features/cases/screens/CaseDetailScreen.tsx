@@ -2,7 +2,7 @@ import {getFocusedRouteNameFromRoute, useNavigationState} from '@react-navigatio
 import {useEffect} from 'react';
 import type {StackScreenProps} from '../../../app/navigation/types';
 import {Screen, ScreenHeader} from '../../../shared/components/layout';
-import {useLayoutSize} from '../../../shared/hooks';
+import {useCase, useLayoutSize} from '../../../shared/hooks';
 import {CaseLoader} from '../../casework';
 import {CaseDetailView} from '../components/detail/CaseDetailView';
 import {ViewAuditButton} from '../components/detail/ViewAuditButton';
@@ -19,6 +19,7 @@ function useIsOnlyScreenAboveCasesTab(): boolean {
 export function CaseDetailScreen({navigation, route}: StackScreenProps<'CaseDetail'>) {
   const {caseId} = route.params;
   const layoutSize = useLayoutSize();
+  const isOnDevice = useCase(caseId).data !== null;
   const shouldShowBesideList = useIsOnlyScreenAboveCasesTab() && layoutSize === 'wide';
 
   useEffect(() => {
@@ -30,7 +31,9 @@ export function CaseDetailScreen({navigation, route}: StackScreenProps<'CaseDeta
   return (
     <Screen>
       <ScreenHeader title="Case detail" onNavigateBack={navigation.goBack}>
-        {layoutSize === 'compact' && <ViewAuditButton caseId={caseId} variant="link" />}
+        {layoutSize === 'compact' && isOnDevice && (
+          <ViewAuditButton caseId={caseId} variant="link" />
+        )}
       </ScreenHeader>
       <CaseLoader key={caseId} caseId={caseId}>
         {caseDetail => <CaseDetailView caseDetail={caseDetail} />}

@@ -40,8 +40,8 @@ export function CaseHeading({input: {caseRecord}, actions}: CaseSectionProps) {
   return (
     <Stack gap="xs">
       {isCompact && title}
-      <Row gap="lg" align="flex-start">
-        <Stack gap="xs" flex={1}>
+      <Row wrap align="flex-start">
+        <Stack gap="xs" style={styles.titles}>
           {!isCompact && title}
           <AppText selectable variant="caption" color="secondaryText">
             {isCompact ? captions.join('\n').trim() : joinLabelParts(...captions)}
@@ -73,5 +73,6 @@ export function CaseHeading({input: {caseRecord}, actions}: CaseSectionProps) {
 }
 
 const styles = StyleSheet.create({
+  titles: {flexGrow: 1, flexBasis: '45%'},
   badges: {marginTop: SPACING.xs},
 });

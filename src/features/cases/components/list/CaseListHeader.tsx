@@ -10,6 +10,7 @@ import type {ClockState} from '../../../../services/session';
 import {CountTile, TabHeader} from '../../../../shared/components/layout';
 import {Button} from '../../../../shared/components/ui';
 import {SPACING, type ColorName} from '../../../../theme';
+import {useSyncSummary} from '../../../sync';
 import type {CaseListState} from '../../hooks/useCaseList';
 
 const TILE_COLORS: Record<ClockState, ColorName> = {
@@ -20,6 +21,8 @@ const TILE_COLORS: Record<ClockState, ColorName> = {
 
 export function CaseListHeader({list}: {list: CaseListState}) {
   const navigation = useNavigation();
+  // Before the first pull, "0 Overdue" could be untrue.
+  const hasCompletedPull = useSyncSummary(summary => summary.hasCompletedPull);
   const {now, counts, filters, updateFilters} = list;
   return (
     <TabHeader
@@ -37,7 +40,7 @@ export function CaseListHeader({list}: {list: CaseListState}) {
       {getKeys(TILE_COLORS).map(state => (
         <CountTile
           key={state}
-          value={counts ? formatNumber(counts[state]) : '–'}
+          value={counts && hasCompletedPull ? formatNumber(counts[state]) : '–'}
           label={MILESTONE_STATE_LABELS[state]}
           color={TILE_COLORS[state]}
           isSelected={filters.clockState === state}

@@ -44,7 +44,7 @@ export function NoticeLetter({input, ...fieldProps}: NoticeFieldsProps & {input:
         <EmptyState
           icon="document-text-outline"
           title="Answer above to see the letter"
-          message="It must state your decision, so it has no default."
+          message="The letter has to state your decision."
         />
       )}
     </LetterLayout>
