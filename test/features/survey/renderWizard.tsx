@@ -9,9 +9,7 @@ import {SessionProvider} from '../../../src/app/providers/SessionProvider';
 import {SurveyWizardScreen} from '../../../src/features/survey';
 import {addRequiredContent, buildCaseRecord} from '../../support/builders';
 import {requireValue} from '../../support/testDevice';
-import {createSignedInApp} from '../../support/ui/renderApp';
-
-const WINDOW_SIZES = {phone: {width: 390, height: 844}, tablet: {width: 1180, height: 820}};
+import {createSignedInApp, getSession, WINDOW_SIZES} from '../../support/ui/renderApp';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 const EmptyScreen = () => null;
@@ -33,11 +31,6 @@ export async function createWizardApp({fields, caseFields, step = 'property'}: D
   const {services, sessionManager} = app;
   const navigation = createNavigationContainerRef<StackRoutes>();
 
-  function getSession() {
-    const state = sessionManager.getState();
-    return requireValue(state.status === 'signedIn' ? state.session : null);
-  }
-
   const {cases, surveys} = app.session;
   const caseId = await cases.createCase(buildCaseRecord(caseFields));
   const surveyId = await surveys.startSurvey(caseId);
@@ -53,7 +46,7 @@ export async function createWizardApp({fields, caseFields, step = 'property'}: D
     setWindowSize('tablet');
     render(
       <RootProviders services={services} sessionManager={sessionManager}>
-        <SessionProvider session={getSession()}>
+        <SessionProvider session={getSession(sessionManager)}>
           <NavigationContainer ref={navigation}>
             <Stack.Navigator screenOptions={{headerShown: false}}>
               <Stack.Screen name="Tabs" component={EmptyScreen} />
@@ -75,7 +68,7 @@ export async function createWizardApp({fields, caseFields, step = 'property'}: D
     openWizard,
     renderWizard,
     getStoredRecord: async (id = surveyId) =>
-      requireValue(await getSession().surveys.getSurvey(id)).record,
+      requireValue(await getSession(sessionManager).surveys.getSurvey(id)).record,
     /** Ends the process with no lifecycle callback, starts it again and opens the draft. */
     async restartApp() {
       services.disk.dropConnections();
