@@ -6,6 +6,7 @@ import {createErrorHandler} from './http/errorHandler';
 import {ApiError} from './http/errors';
 import {createRequestLogger} from './http/requestLogger';
 import {createRouter} from './http/router';
+import {createApiReferenceRouter} from './modules/apiReference/router';
 import {ROUTES} from './routes';
 
 export function createApp(dependencies: Dependencies): Express {
@@ -16,6 +17,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(helmet());
   app.use(createRequestLogger(dependencies.logger));
   app.use(createRouter(createContext(dependencies), Object.values(ROUTES).flat()));
+  app.use(createApiReferenceRouter());
   app.use(createConsoleRouter(dependencies.consoleHandler));
   app.use(() => {
     throw new ApiError('not_found');

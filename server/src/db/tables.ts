@@ -11,12 +11,16 @@ import type {
   Role,
 } from '@dewmark/domain';
 import type {Generated} from 'kysely';
-import type {ImportProgressRow} from '../modules/imports/queries';
+import type {ApiKeyRow} from '../modules/apiKeys/queries';
 import type {DerivedColumns} from '../modules/cases/derivedColumns';
+import type {EdiParties} from '../modules/edi/schemas';
+import type {HactCodes} from '../modules/hact/schemas';
+import type {ImportProgressRow} from '../modules/imports/queries';
 import type {OverviewTables} from '../modules/overview/tables';
+import type {WebhookTables} from '../modules/webhooks/tables';
 
 /** The schema that the migrations create, in camel case. A timestamp is an ISO instant. */
-export interface Tables extends OverviewTables {
+export interface Tables extends OverviewTables, WebhookTables {
   organisations: {
     id: string;
     orgCode: string;
@@ -26,6 +30,9 @@ export interface Tables extends OverviewTables {
     contact: Generated<{address: string; phone: string; email: string}>;
     dutyPhone: Generated<string>;
     isSetupDismissed: Generated<boolean>;
+    encryptedWebhookEndpoint: Buffer | null;
+    hactCodes: Generated<HactCodes>;
+    ediParties: Generated<EdiParties>;
     wrappedDataKey: Buffer;
     createdAt: string;
   };
@@ -171,5 +178,6 @@ export interface Tables extends OverviewTables {
     signature: string;
     keyId: string;
   };
+  apiKeys: ApiKeyRow;
   importProgress: ImportProgressRow;
 }

@@ -2,10 +2,11 @@ import type {Role} from '@dewmark/domain';
 import type {Request, Response} from 'express';
 import type {z} from 'zod';
 import type {Context} from '../dependencies';
-import type {SessionPrincipal} from '../modules/auth/principal';
+import type {ApiScope, Principal, SessionPrincipal} from '../modules/auth/principal';
 import type {ErrorCode, ProblemExtensions} from './errors';
 
 type Access = readonly Role[] | 'public';
+type KeyAccess = ApiScope | undefined;
 
 export interface RequestDefinition {
   params?: z.ZodObject;
@@ -39,9 +40,13 @@ export interface BinaryContent {
 
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
 
-interface HandlerInput<Roles extends Access, Input extends RequestDefinition> {
+interface HandlerInput<
+  Roles extends Access,
+  Scope extends KeyAccess,
+  Input extends RequestDefinition,
+> {
   context: Context;
-  principal: Roles extends 'public' ? null : SessionPrincipal;
+  principal: Roles extends 'public' ? null : Scope extends ApiScope ? Principal : SessionPrincipal;
   params: Parsed<Input['params']>;
   query: Parsed<Input['query']>;
   headers: Parsed<Input['headers']>;
@@ -50,14 +55,16 @@ interface HandlerInput<Roles extends Access, Input extends RequestDefinition> {
   response: Response;
 }
 
+/** In place of a JSON value, a handler may return a Buffer that holds it already serialised. */
 type HandlerResult<Output extends ResponseDefinition> = Output extends {schema: z.ZodType}
-  ? z.output<Output['schema']>
+  ? z.output<Output['schema']> | Buffer
   : Output extends {contentTypes: readonly string[]}
     ? BinaryContent
     : void;
 
 export interface Route<
   Roles extends Access = Access,
+  Scope extends KeyAccess = KeyAccess,
   Input extends RequestDefinition = RequestDefinition,
   Output extends ResponseDefinition = ResponseDefinition,
   Result = unknown,
@@ -68,11 +75,13 @@ export interface Route<
   /** In OpenAPI form, such as `/cases/{id}`. */
   path: string;
   roles: Roles;
+  /** Also admits an API key with this scope. Without it, the route refuses every key. */
+  scope?: Scope;
   request?: Input;
   response: Output;
   /** The errors particular to this route. Authentication and validation errors are implied. */
   errors?: readonly ErrorCode[];
-  handle(input: HandlerInput<Roles, Input>): Result | Promise<Result>;
+  handle(input: HandlerInput<Roles, Scope, Input>): Result | Promise<Result>;
 }
 
 /** Declares a route once for routing, validation and OpenAPI, and infers its handler's types. */
@@ -80,6 +89,7 @@ export function defineRoute<
   Roles extends Access,
   Input extends RequestDefinition,
   Output extends ResponseDefinition,
->(route: Route<Roles, Input, Output, HandlerResult<Output>>): Route {
+  Scope extends KeyAccess = undefined,
+>(route: Route<Roles, Scope, Input, Output, HandlerResult<Output>>): Route {
   return route;
 }

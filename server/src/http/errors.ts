@@ -17,6 +17,7 @@ export const ERROR_CATALOGUE = {
   },
   disabled: {status: 403, title: 'Account disabled, contact your administrator'},
   forbidden: {status: 403, title: 'Your role does not allow this'},
+  insufficient_scope: {status: 403, title: 'This API key does not allow this'},
   console_not_allowed: {
     status: 403,
     title: 'Surveyors use the Dewmark app. Sign in on your tablet or phone with the same details.',
@@ -43,6 +44,7 @@ export const ERROR_CATALOGUE = {
     title: 'Record the investigation before writing this letter',
   },
   seal_broken: {status: 409, title: 'The survey does not match its seal'},
+  webhook_not_configured: {status: 409, title: 'Add a webhook endpoint first'},
   payload_too_large: {status: 413, title: 'The request is too large'},
   unsupported_media_type: {status: 415, title: 'The content type is not supported'},
   validation_failed: {status: 422, title: 'Some values are not valid'},

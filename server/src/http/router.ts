@@ -1,8 +1,9 @@
 import {pipeline} from 'node:stream/promises';
 import {type Request, type Response, Router} from 'express';
 import type {Context} from '../dependencies';
+import {API_KEY_PREFIX, authoriseApiKey} from '../modules/apiKeys/service';
 import {authenticateCookie} from '../modules/auth/cookieSessions';
-import type {SessionPrincipal} from '../modules/auth/principal';
+import type {Principal} from '../modules/auth/principal';
 import {authenticateAccessToken} from '../modules/auth/sessions';
 import type {BinaryContent, ResponseDefinition, Route} from './defineRoute';
 import {ApiError} from './errors';
@@ -10,15 +11,18 @@ import {parseRequest} from './parseRequest';
 
 async function authoriseRequest(
   context: Context,
-  {roles}: Route,
+  {roles, scope}: Route,
   request: Request,
-): Promise<SessionPrincipal | null> {
+): Promise<Principal | null> {
   if (roles === 'public') {
     return null;
   }
-  const accessToken = /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
-  const principal = accessToken
-    ? await authenticateAccessToken(context, accessToken)
+  const bearerToken = /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
+  if (bearerToken?.startsWith(API_KEY_PREFIX)) {
+    return authoriseApiKey(context, bearerToken, scope);
+  }
+  const principal = bearerToken
+    ? await authenticateAccessToken(context, bearerToken)
     : await authenticateCookie(context, request);
   if (!roles.includes(principal.role)) {
     throw new ApiError('forbidden');
@@ -51,7 +55,9 @@ async function sendResult(
   response: Response,
   result: unknown,
 ): Promise<void> {
-  if (definition.schema) {
+  if (Buffer.isBuffer(result)) {
+    response.type('json').send(result);
+  } else if (definition.schema) {
     response.json(result);
   } else if (definition.contentTypes) {
     await sendBinaryContent(response, result as BinaryContent);

@@ -14,3 +14,13 @@ export async function scheduleJob(
     )
   `.execute(transaction);
 }
+
+/** Enqueues `job` with the transaction, unless an identical job is already waiting. */
+export async function scheduleUniqueJob(transaction: Database, job: Job): Promise<void> {
+  await sql`
+    SELECT graphile_worker.add_job(
+      ${job.name}, ${JSON.stringify(job.payload)},
+      job_key => ${JSON.stringify(job)}, job_key_mode => 'preserve_run_at'
+    )
+  `.execute(transaction);
+}

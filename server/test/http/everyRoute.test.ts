@@ -1,5 +1,6 @@
 import {describe, expect, test} from 'vitest';
-import {ALL_ROLES} from '../../src/modules/auth/principal';
+import {ALL_ROLES, API_SCOPES, type ApiScope} from '../../src/modules/auth/principal';
+import {createApiKeyClient} from '../support/apiKeys';
 import {ADDRESS} from '../support/builders';
 import {createClient} from '../support/client';
 import {createTestOrganisation} from '../support/organisation';
@@ -9,15 +10,25 @@ import {createTenant, REQUEST_FIXTURES, sendFixtureRequest} from './routeFixture
 
 const server = await startTestServer();
 const otherOrganisation = await createTestOrganisation(server);
+const otherApiKey = await createApiKeyClient(server, otherOrganisation.admin);
+const revokedApiKey = await createApiKeyClient(server, otherOrganisation.admin);
+await otherOrganisation.admin.send('delete', `/api-keys/${revokedApiKey.id}`);
 const protectedOperations = OPERATIONS.filter(({roles}) => roles.length > 0);
 
 function isResourceOperation({operationId, path}: Operation): boolean {
   return path.includes('{') || operationId in REQUEST_FIXTURES;
 }
 
+function listOtherScopes(scope: ApiScope | undefined): ApiScope[] {
+  // No key can have cases:write without cases:read.
+  const excludedScopes = scope === 'cases:read' ? [scope, 'cases:write'] : [scope];
+  return API_SCOPES.filter(otherScope => !excludedScopes.includes(otherScope));
+}
+
 describe.each([
   ['no token', createClient(server)],
   ['an unknown token', createClient(server, () => 'unknown')],
+  ['a revoked API key', revokedApiKey],
 ])('with %s', (_description, client) => {
   test.each(protectedOperations)('$operationId answers 401', async ({method, path}) => {
     expect((await client.send(method, path)).status).toBe(401);
@@ -37,14 +48,32 @@ describe('with the wrong role', () => {
   });
 });
 
-describe('from another organisation', () => {
-  test.each(protectedOperations.filter(isResourceOperation))(
+describe('with an API key that lacks the scope', () => {
+  test.each(protectedOperations)('$operationId answers 403', async ({method, path, scope}) => {
+    const apiKey = await createApiKeyClient(
+      server,
+      otherOrganisation.admin,
+      listOtherScopes(scope),
+    );
+
+    expect(await apiKey.send(method, path)).toMatchObject({
+      status: 403,
+      body: {code: 'insufficient_scope'},
+    });
+  });
+});
+
+describe.each([
+  {caller: 'admin', otherClient: otherOrganisation.admin, operations: protectedOperations},
+  {caller: 'apiKey', otherClient: otherApiKey, operations: OPERATIONS.filter(({scope}) => scope)},
+] as const)('from the $caller of another organisation', ({caller, otherClient, operations}) => {
+  test.each(operations.filter(isResourceOperation))(
     '$operationId answers 404 to a request that succeeds for the owner',
     async operation => {
       const tenant = await createTenant(server);
 
-      const response = await sendFixtureRequest(otherOrganisation.admin, operation, tenant);
-      const ownerResponse = await sendFixtureRequest(tenant.admin, operation, tenant);
+      const response = await sendFixtureRequest(otherClient, operation, tenant);
+      const ownerResponse = await sendFixtureRequest(tenant[caller], operation, tenant);
 
       expect(
         ownerResponse.status,
@@ -55,13 +84,11 @@ describe('from another organisation', () => {
   );
 
   test.each(
-    protectedOperations.filter(
-      operation => operation.method === 'get' && !isResourceOperation(operation),
-    ),
+    operations.filter(operation => operation.method === 'get' && !isResourceOperation(operation)),
   )('$operationId reveals nothing of the owner', async ({path}) => {
     const {orgId, pathValues} = await createTenant(server);
 
-    const {status, bytes} = await otherOrganisation.admin.get(path);
+    const {status, bytes} = await otherClient.get(path);
 
     expect(status).toBe(200);
     expect(

@@ -1,9 +1,11 @@
 import {readFileSync} from 'node:fs';
 import type {Role} from '@dewmark/domain';
+import type {ApiScope} from '../../src/modules/auth/principal';
 
 interface OperationObject {
   operationId: string;
   'x-roles'?: Role[];
+  security: {apiKey?: ApiScope[]}[];
   parameters?: {name: string; in: string}[];
   requestBody?: {content: Record<string, unknown>};
 }
@@ -19,6 +21,7 @@ export const OPERATIONS = Object.entries(document.paths).flatMap(([path, operati
     method,
     path,
     roles: operation['x-roles'] ?? [],
+    scope: operation.security.flatMap(({apiKey = []}) => apiKey)[0],
     parameters: operation.parameters ?? [],
     hasJsonBody: 'application/json' in (operation.requestBody?.content ?? {}),
   })),

@@ -1,4 +1,6 @@
 import {upsertProperties} from '../../src/modules/properties/queries';
+import type {WebhookDelivery} from '../../src/modules/webhooks/schemas';
+import {createApiKeyClient} from '../support/apiKeys';
 import {
   ADDRESS,
   buildEventItem,
@@ -16,23 +18,28 @@ import type {Operation} from './operations';
 /** Creates an organisation that owns one of everything that a route can name. */
 export async function createTenant(server: TestServer) {
   const fixture = await createAssignedCase(server);
-  const {orgId, surveyor, caseId} = fixture;
+  const {orgId, admin, surveyor, caseId} = fixture;
   const photo = buildPhoto();
   const {surveyId} = await surveyor.sealSurvey(buildFinalisedSurvey(caseId, {photos: [photo]}));
   await upsertProperties(server.context.database, orgId, [
     {uprn: UPRN, address: ADDRESS, lat: null, lng: null},
   ]);
+  const apiKey = await createApiKeyClient(server, admin);
+  await admin.send('put', '/webhook', {body: {url: `${server.baseUrl}/receivers/${orgId}`}});
+  const delivery = await admin.post<WebhookDelivery>('/webhook/test');
 
   /** The value of a path parameter, by the segment before it. */
   const pathValues: Record<string, string> = {
+    'api-keys': apiKey.id,
     cases: caseId,
+    deliveries: delivery.body.event.id,
     letters: 'safetyAdvice',
     photos: photo.id,
     properties: UPRN,
     surveys: surveyId,
     users: surveyor.id,
   };
-  return {...fixture, photo, pathValues};
+  return {...fixture, photo, apiKey, pathValues};
 }
 
 type Tenant = Awaited<ReturnType<typeof createTenant>>;

@@ -4,6 +4,10 @@ import type {Actor, User} from '../users/schemas';
 export const ALL_ROLES: readonly Role[] = getKeys(ROLE_LABELS);
 export const LEAD_ROLES: readonly Role[] = ['lead', 'admin'];
 
+/** What an API key can be allowed to do. A route that accepts keys names one of these. */
+export const API_SCOPES = ['cases:read', 'cases:write', 'surveys:read', 'properties:read'] as const;
+export type ApiScope = (typeof API_SCOPES)[number];
+
 /** On whose authority a service acts. Every query takes its `orgId` from here. */
 export interface Principal {
   orgId: string;

@@ -4,6 +4,8 @@ import {createWriteBatch} from '../../db/writeBatch';
 import type {Context} from '../../dependencies';
 import type {Principal} from '../auth/principal';
 import {countSealedSurveys} from '../surveys/surveyList';
+import {enqueueEvents} from '../webhooks/enqueueEvents';
+import {listChangeEvents, removeStaleEvents} from '../webhooks/listChangeEvents';
 import {buildClockInput, type CaseChange} from './caseChange';
 import {loadCases} from './loadCases';
 import {incrementRevision, lockProperties} from './queries';
@@ -57,12 +59,12 @@ async function saveCase(change: CaseChange, before: Case | undefined, after: Cas
 async function attemptChange(
   context: Context,
   principal: Principal,
-  {caseId, uprns = [], apply}: CaseChangeRequest,
+  {caseId, uprns = [], isImport, apply}: CaseChangeRequest,
 ): Promise<Case> {
   const cipher = await context.keyring.getCipher(principal.orgId);
 
   return context.database.transaction().execute(async database => {
-    const {lockedUprns, ...clockSettings} = await lockProperties(
+    const {lockedUprns, hasWebhookEndpoint, ...clockSettings} = await lockProperties(
       database,
       principal.orgId,
       caseId,
@@ -87,6 +89,11 @@ async function attemptChange(
       await change.batch.execute();
       return changedCase;
     }
+    if (hasWebhookEndpoint) {
+      const events = listChangeEvents(storedCase, changedCase);
+      const sentEvents = isImport ? removeStaleEvents(events, change.now) : events;
+      await enqueueEvents(database, principal.orgId, sentEvents, change.now);
+    }
     return saveCase(change, storedCase, {...changedCase, updatedAt: change.now});
   });
 }
@@ -94,7 +101,7 @@ async function attemptChange(
 /**
  * The only way to create or change a case. In one transaction it locks the property (which also
  * serialises every case there), loads the case, applies the change, recomputes status and
- * milestones, saves the difference and increments the revision.
+ * milestones, enqueues webhooks, saves the difference and increments the revision.
  */
 export async function changeCase(
   context: Context,

@@ -7,7 +7,7 @@ import {selectOrganisation} from '../organisations/queries';
 import {composeLetter} from './letters/composeLetter';
 import {findSealedSurveyCase} from './queries';
 import type {LetterQuery, LetterType} from './schemas';
-import {loadDocumentSource} from './source';
+import {type DocumentSource, loadDocumentSource, type VerifiedSeal} from './source';
 
 // The renderers are imported on demand, because PDFKit and its fonts hold memory once loaded.
 
@@ -18,11 +18,16 @@ const LETTER_FILE_NAMES: Record<LetterType, string> = {
   noFurtherAction: 'no-further-action',
 };
 
-export async function getSurveyReport(
+function findOriginal(seal: VerifiedSeal, seals: VerifiedSeal[]): VerifiedSeal {
+  const parent = seals.find(({survey}) => survey.id === seal.parentId);
+  return parent ? findOriginal(parent, seals) : seal;
+}
+
+export async function loadVerifiedSeal(
   context: Context,
   principal: Principal,
   surveyId: string,
-): Promise<BinaryContent> {
+): Promise<{source: DocumentSource; seal: VerifiedSeal; visitedAt: string}> {
   const row = await findSealedSurveyCase(context.database, principal.orgId, surveyId);
   if (!row) {
     throw new ApiError('not_found', {detail: 'The survey does not exist or is not sealed yet'});
@@ -32,6 +37,15 @@ export async function getSurveyReport(
   if (!seal) {
     throw new ApiError('seal_broken');
   }
+  return {source, seal, visitedAt: findOriginal(seal, source.seals).survey.startedAt};
+}
+
+export async function getSurveyReport(
+  context: Context,
+  principal: Principal,
+  surveyId: string,
+): Promise<BinaryContent> {
+  const {source, seal} = await loadVerifiedSeal(context, principal, surveyId);
   const {renderReport} = await import('./report/renderReport');
   return {
     contentType: 'application/pdf',

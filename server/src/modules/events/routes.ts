@@ -12,6 +12,7 @@ export const eventRoutes = [
     method: 'post',
     path: '/cases/{id}/events',
     roles: ALL_ROLES,
+    scope: 'cases:write',
     request: {params: idParamsSchema, body: newCaseEventSchema},
     response: {statuses: {201: 'The case after the event'}, schema: caseSchema},
     errors: ['not_found', 'event_in_future', 'event_before_report', 'event_out_of_order'],

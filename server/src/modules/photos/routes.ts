@@ -46,6 +46,7 @@ export const photoRoutes = [
     method: 'get',
     path: '/photos/{id}',
     roles: ALL_ROLES,
+    scope: 'surveys:read',
     request: {params: idParamsSchema, query: z.object({size: photoSizeSchema})},
     response: {statuses: {200: 'The image'}, contentTypes: PHOTO_CONTENT_TYPES},
     errors: ['not_found', 'photo_unreadable'],

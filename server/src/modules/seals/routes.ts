@@ -25,6 +25,7 @@ export const sealRoutes = [
     method: 'get',
     path: '/properties/{uprn}/chain',
     roles: ALL_ROLES,
+    scope: 'surveys:read',
     request: {params: uprnParamsSchema},
     response: {
       statuses: {200: 'The entries, oldest first'},
@@ -41,6 +42,7 @@ export const sealRoutes = [
     method: 'get',
     path: '/properties/{uprn}/verification',
     roles: ['lead', 'admin'],
+    scope: 'surveys:read',
     request: {params: uprnParamsSchema},
     response: {statuses: {200: 'The result of the check'}, schema: chainVerificationSchema},
     errors: ['not_found'],
