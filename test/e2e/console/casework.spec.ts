@@ -187,3 +187,20 @@ test('a sealed survey downloads in every format', async ({page, webConsole, api,
     'evidence-100023336956.zip',
   ]);
 });
+
+test('a safety advice letter states the lead’s decision', async ({
+  page,
+  webConsole,
+  api,
+  organisation,
+}) => {
+  const {id} = await api.createCase({emergency: true});
+  await webConsole.signIn(organisation.lead, `/cases/${id}/documents`);
+  await webConsole.clickButton('Prepare');
+  await page.getByRole('radio', {name: 'No'}).check();
+  const request = page.waitForRequest('**/letters/safetyAdvice?*');
+
+  await submitDialog(page, 'Download PDF');
+
+  expect((await request).url()).toContain('isSafeToStay=false');
+});

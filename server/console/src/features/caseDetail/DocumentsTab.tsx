@@ -1,6 +1,7 @@
 import {
   formatDateTime,
   getKeys,
+  isWorkOutstanding,
   LETTER_TYPE_LABELS,
   type LetterType,
   listApplicableLetterTypes,
@@ -25,7 +26,7 @@ import {useCaseContext} from './useCaseContext';
 
 const LETTER_CAPTIONS: Record<LetterType, {available: string; unavailable: string}> = {
   summary: {
-    available: 'What was found and what happens next. Once sent, this is the text that was issued.',
+    available: 'What was found and what happens next',
     unavailable: 'Available once the investigation is recorded',
   },
   safetyAdvice: {
@@ -98,11 +99,11 @@ function CaseExportsCard() {
           requestFile={() => httpClient.GET('/cases/{id}/evidence-bundle', options)}
         />
       </ListRow>
-      {listWorkItems(input).length > 0 && (
+      {listWorkItems(input).some(isWorkOutstanding) && (
         <ListRow
           icon={IoConstructOutline}
           title="Repair orders"
-          caption="The work items as HACT RaiseRepair messages, for your housing system.">
+          caption="Outstanding work as HACT RaiseRepair messages, for your housing system.">
           <DownloadButton
             label="Download JSON"
             fileName={`repairs-${uprn}.json`}

@@ -44,16 +44,15 @@
 
 /* Markup is drawn on a photo, so its colours do not follow the page's colour scheme. */
 .markup {
-  color-scheme: dark;
   fill: none;
   stroke-linecap: round;
   stroke-linejoin: round;
 }
 
 .outline {
-  stroke: var(--color-backdrop);
+  stroke: rgb(0 0 0 / 65%);
 }
 
 .stroke {
-  stroke: var(--color-warning);
+  stroke: #fec84b;
 }

@@ -12,7 +12,7 @@
 
 .fields {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(180px, 45%), 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(160px, 45%), 1fr));
   gap: var(--space-md) var(--space-lg);
   white-space: pre-line;
 }
