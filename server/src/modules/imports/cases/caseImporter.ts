@@ -51,6 +51,7 @@ async function saveCase(
     await changeCase(context, principal, {
       caseId: record.id,
       uprns: [record.uprn],
+      isImport: true,
       async apply(change, storedCase) {
         const caseCopy = appendAuditEvent(change, storedCase ?? (await openCase(change, record)), {
           action: 'caseEdited',
