@@ -43,7 +43,7 @@ function writeCsv(headers: string[], rows: AsyncIterable<CellValue[]>): Readable
     quoted_match: /[;\t\r\n]/,
     cast: {date: date => formatLondonDateTime(date, ' ')},
   });
-  return Readable.from(rows).compose(stringifier);
+  return Readable.from(rows).compose<Readable>(stringifier);
 }
 
 function convertToXlsxCell(value: CellValue): Cell {
