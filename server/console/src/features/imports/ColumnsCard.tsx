@@ -1,5 +1,6 @@
+import {IoChevronDown} from 'react-icons/io5';
 import type {Schemas} from '@/api';
-import {Caption, Card, FilterSelect} from '@/ui';
+import {Caption, Card, OptionList} from '@/ui';
 import styles from './ColumnsCard.module.css';
 import type {ImportOptions} from './upload';
 
@@ -36,12 +37,15 @@ export function ColumnsCard({
                 <strong>{name}</strong>
                 <Caption>{sampleValues.join(' · ') || 'Empty in the first rows'}</Caption>
               </div>
-              <FilterSelect
-                label={`Read ${name} as`}
-                options={fieldOptions}
-                value={mapping[index] ?? ''}
-                onChange={field => setField(index, field)}
-              />
+              <div className={styles.field} data-ignored={!mapping[index]}>
+                <select
+                  aria-label={`Read ${name} as`}
+                  value={mapping[index]}
+                  onChange={event => setField(index, event.target.value)}>
+                  <OptionList options={fieldOptions} />
+                </select>
+                <IoChevronDown />
+              </div>
             </li>
           );
         })}

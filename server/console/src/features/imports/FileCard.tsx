@@ -12,7 +12,7 @@ const ENCODING_OPTIONS = createOptions({
   'windows-1252': 'Windows-1252 (Excel)',
 });
 const DATE_ORDER_OPTIONS = createOptions({
-  '': 'UK, unless in doubt',
+  '': 'UK, and flag US dates',
   dayFirst: 'UK: day first',
   monthFirst: 'US: month first',
 });

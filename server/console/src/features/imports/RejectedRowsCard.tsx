@@ -1,4 +1,4 @@
-import {formatCount} from '@dewmark/domain';
+import {formatCount, LIMITS} from '@dewmark/domain';
 import {IoDownloadOutline} from 'react-icons/io5';
 import {httpClient, type Schemas} from '@/api';
 import {Badge, Button, Card, useDownload} from '@/ui';
@@ -17,10 +17,12 @@ export function RejectedRowsCard({upload, rows, totalCount}: RejectedRowsCardPro
   const truncationNote = rows.length < totalCount ? `These are the first ${rows.length}. ` : '';
 
   function downloadRows() {
+    const format = totalCount > LIMITS.xlsxExportRows ? 'csv' : 'xlsx';
     downloadFile(
-      `${upload.file.name.replace(/\.\w+$/, '')}-rejected.xlsx`,
+      `${upload.file.name.replace(/\.\w+$/, '')}-rejected.${format}`,
       httpClient.POST(`/${upload.kind.collection}/imports/rejected-rows`, {
         ...buildUploadRequest(upload),
+        params: {query: {...upload.options, format}},
         parseAs: 'blob',
       }),
     );
