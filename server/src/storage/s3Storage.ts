@@ -22,6 +22,8 @@ export function createS3Storage({bucket, region, endpoint}: S3Options): ObjectSt
   const client = new S3Client({
     region,
     endpoint,
+    // Otherwise AWS_ENDPOINT_URL could send data outside the region that was checked at start.
+    ignoreConfiguredEndpointUrls: true,
     forcePathStyle: endpoint !== undefined,
     requestHandler: {connectionTimeout: CONNECTION_TIMEOUT_MS, socketTimeout: SOCKET_TIMEOUT_MS},
   });
