@@ -1,0 +1,1 @@
+export {runCleanUpTasks as default} from './resources';
