@@ -23,7 +23,8 @@ body {
   margin: 32px 0 0;
 }
 
-#reference .info a {
+#reference .info a,
+#reference .renderedMarkdown code {
   color: #0b5c5f;
 }
 
@@ -43,6 +44,7 @@ body {
 }
 
 #reference .btn.authorize svg {
+  color: inherit;
   fill: currentColor;
 }
 

@@ -7,7 +7,7 @@ import {selectOrganisation} from '../organisations/queries';
 import {composeLetter} from './letters/composeLetter';
 import {findSealedSurveyCase} from './queries';
 import type {LetterQuery, LetterType} from './schemas';
-import {type DocumentSource, loadDocumentSource, type VerifiedSeal} from './source';
+import {type DocumentSource, findOriginal, loadDocumentSource, type VerifiedSeal} from './source';
 
 // The renderers are imported on demand, because PDFKit and its fonts hold memory once loaded.
 
@@ -18,11 +18,7 @@ const LETTER_FILE_NAMES: Record<LetterType, string> = {
   noFurtherAction: 'no-further-action',
 };
 
-function findOriginal(seal: VerifiedSeal, seals: VerifiedSeal[]): VerifiedSeal {
-  const parent = seals.find(({survey}) => survey.id === seal.parentId);
-  return parent ? findOriginal(parent, seals) : seal;
-}
-
+/** `visitedAt` comes from the original, because a correction can be made at the office. */
 export async function loadVerifiedSeal(
   context: Context,
   principal: Principal,

@@ -37,6 +37,15 @@ export interface DocumentSource {
   now: string;
 }
 
+export function findParent(seal: VerifiedSeal, seals: VerifiedSeal[]): VerifiedSeal | undefined {
+  return seals.find(({survey}) => survey.id === seal.parentId);
+}
+
+export function findOriginal(seal: VerifiedSeal, seals: VerifiedSeal[]): VerifiedSeal {
+  const parent = findParent(seal, seals);
+  return parent ? findOriginal(parent, seals) : seal;
+}
+
 function verifySeal(signer: Signer, {orgId, uprn}: Case, entry: ChainEntry): VerifiedSeal | null {
   const {canonicalJson, sealHash, prevSealHash, signature, keyId} = entry;
   const message = buildSignatureMessage({...entry, orgId, uprn});

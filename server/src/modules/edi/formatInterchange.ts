@@ -12,6 +12,8 @@ const MESSAGE_FUNCTIONS = {original: '9', replacement: '5'};
 // Limits of the D.01B directory.
 const CONTROL_REFERENCE_LENGTH = 14;
 const REFERENCE_LENGTH = 70;
+/** The header holds 10 references, and the case and the corrected survey take two. */
+const EXTERNAL_REF_PART_COUNT = 8;
 const PARTY_NAME_LENGTH = 35;
 const PARTY_NAME_COMPONENT_COUNT = 5;
 const LOCATION_NAME_LENGTH = 256;
@@ -57,9 +59,9 @@ function formatHeader({
     formatSegment('FTX', 'AUT', '', '', [seal.sealHash, seal.prevSealHash ?? '']),
     ...formatTextSegments('AES', seal.correctionReason ?? ''),
     formatSegment('RFF', ['AMH', removeHyphens(seal.caseId)]),
-    ...splitText(externalRef ?? '', REFERENCE_LENGTH).map(part =>
-      formatSegment('RFF', ['CR', part]),
-    ),
+    ...splitText(externalRef ?? '', REFERENCE_LENGTH)
+      .slice(0, EXTERNAL_REF_PART_COUNT)
+      .map(part => formatSegment('RFF', ['CR', part])),
     ...(parentId ? [formatSegment('RFF', ['ACW', removeHyphens(parentId)])] : []),
     formatParty('OE', organisationName),
     formatParty('FO', seal.author.displayName),

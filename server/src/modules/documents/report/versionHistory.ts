@@ -5,16 +5,7 @@ import {createText} from '../pdf/elements';
 import {createBanner, createHeading} from '../pdf/sections';
 import {type Column, createRow, createTable} from '../pdf/table';
 import {TEXT_STYLES} from '../pdf/theme';
-import type {DocumentSource, VerifiedSeal} from '../source';
-
-function findParent(seal: VerifiedSeal, seals: VerifiedSeal[]): VerifiedSeal | undefined {
-  return seals.find(({survey}) => survey.id === seal.parentId);
-}
-
-function findOriginal(seal: VerifiedSeal, seals: VerifiedSeal[]): VerifiedSeal {
-  const parent = findParent(seal, seals);
-  return parent ? findOriginal(parent, seals) : seal;
-}
+import {type DocumentSource, findOriginal, findParent, type VerifiedSeal} from '../source';
 
 /** Returns the original of `seal` and its corrections, oldest first. Other visits are left out. */
 export function listVersions(seal: VerifiedSeal, seals: VerifiedSeal[]): VerifiedSeal[] {
