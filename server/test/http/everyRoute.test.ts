@@ -21,7 +21,8 @@ function isResourceOperation({operationId, path}: Operation): boolean {
 
 function listOtherScopes(scope: ApiScope | undefined): ApiScope[] {
   // No key can have cases:write without cases:read.
-  const excludedScopes = scope === 'cases:read' ? [scope, 'cases:write'] : [scope];
+  const excludedScopes: (ApiScope | undefined)[] =
+    scope === 'cases:read' ? [scope, 'cases:write'] : [scope];
   return API_SCOPES.filter(otherScope => !excludedScopes.includes(otherScope));
 }
 

@@ -1,15 +1,12 @@
-import {spawn} from 'node:child_process';
-import {once} from 'node:events';
-import {createInterface} from 'node:readline';
 import type {ChainEntry, ChainVerification} from '@dewmark/domain';
-import {expect, onTestFinished, test, vi} from 'vitest';
+import {expect, test, vi} from 'vitest';
 import {startSession} from '../../src/modules/auth/sessions';
-import {SERVER_DIRECTORY} from '../../src/paths';
 import {buildFinalisedSurvey, buildSealItem} from '../support/builders';
 import {type Client, createClient} from '../support/client';
 import {createTestOrganisation} from '../support/organisation';
 import {pushUntilSealed} from '../support/pushUntilSealed';
 import {startTestServer} from '../support/server';
+import {startServerProcess} from './serverProcess';
 
 const KILL_COUNT = 20;
 const SEALS_BETWEEN_KILLS = 10;
@@ -18,34 +15,6 @@ const UPRNS = ['1', '2', '3', '4'];
 
 // This in-process server only sets up and inspects the database that the killed processes use.
 const server = await startTestServer({getCurrentTime: () => new Date().toISOString()});
-
-async function startServerProcess() {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
-    cwd: SERVER_DIRECTORY,
-    env: {
-      ...process.env,
-      PORT: '0',
-      SEED: 'false',
-      DATABASE_URL: server.databaseUrl.href,
-      PHOTO_DIRECTORY: server.photoDirectory,
-    },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const exit = once(child, 'exit');
-  async function kill(): Promise<void> {
-    child.kill('SIGKILL');
-    await exit;
-  }
-  onTestFinished(kill);
-
-  for await (const line of createInterface(child.stdout)) {
-    const baseUrl = /server listening on (\S+)/.exec(line)?.[1];
-    if (baseUrl) {
-      return {baseUrl, kill};
-    }
-  }
-  throw new Error('The server process exited before it listened');
-}
 
 /** Keeps its outbox item until it is acknowledged, and then queues the next. */
 function createDevice(caseId: string, acknowledgedEntries: ChainEntry[]) {
@@ -82,7 +51,7 @@ test('killing the server 20 times under sealing load loses and duplicates no sea
   const devices = cases.map(({id}) => createDevice(id, acknowledgedEntries));
 
   for (let killIndex = 0; killIndex < KILL_COUNT; killIndex += 1) {
-    const serverProcess = await startServerProcess();
+    const serverProcess = await startServerProcess(server);
     const client = createClient(serverProcess, () => accessToken);
     const targetCount = acknowledgedEntries.length + SEALS_BETWEEN_KILLS;
     const load = Promise.all(devices.map(device => device.sealUntilDisconnected(client)));
