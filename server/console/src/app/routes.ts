@@ -4,6 +4,7 @@ import {caseDetailRoutes} from '@/features/caseDetail';
 import {caseFormRoutes} from '@/features/caseForm';
 import {caseListRoutes} from '@/features/cases';
 import {importRoutes} from '@/features/imports';
+import {integrationRoutes} from '@/features/integrations';
 import {overviewRoutes} from '@/features/overview';
 import {propertyListRoutes} from '@/features/properties';
 import {propertyHistoryRoutes} from '@/features/propertyHistory';
@@ -22,7 +23,7 @@ const LEAD_ROUTES: RouteObject[] = [
   ...propertyListRoutes,
   ...importRoutes,
 ];
-const ADMIN_ROUTES: RouteObject[] = [...userRoutes, ...settingsRoutes];
+const ADMIN_ROUTES: RouteObject[] = [...userRoutes, ...integrationRoutes, ...settingsRoutes];
 
 const PAGE_ROUTE: RouteObject = {
   ErrorBoundary: RouteErrorPage,

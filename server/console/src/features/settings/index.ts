@@ -1,6 +1,7 @@
 import type {RouteObject} from 'react-router';
 
 export {HolidayCoverageBanner} from './HolidayCoverageBanner';
+export {SaveBar} from './SaveBar';
 
 export const settingsRoutes: RouteObject[] = [
   {
