@@ -112,3 +112,25 @@ test('an emergency raised after the home was made safe runs from its own time', 
     {dueAt: '2027-01-13T10:00:00.000Z', state: 'dueSoon'},
   ]);
 });
+
+describe('an emergency found after the home was made safe', () => {
+  const laterEmergency = buildEmergency('2027-01-11T14:00:00Z', {wasFoundLater: true});
+  const laterFinding = buildInvestigation('2027-01-11T14:00:00Z', {outcome: 'emergencyHazard'});
+
+  test.each([
+    ['it arrives before the emergency action', [emergency, laterEmergency, action]],
+    ['it arrives before the first emergency', [laterEmergency, emergency, action]],
+    ['its finding arrives before the first emergency', [laterFinding, emergency, action]],
+  ])('has its own clock when %s', (_, events) => {
+    expect(listMilestones(buildInput(events), 'emergency')).toMatchObject([
+      {startsAt: '2027-01-11T08:00:00.000Z', state: 'met'},
+      {dueAt: '2027-01-12T14:00:00.000Z', doneAt: null},
+    ]);
+  });
+});
+
+test('a finding recorded during an emergency starts no clock when the action is dated earlier', () => {
+  const laterFinding = buildInvestigation('2027-01-11T11:00:00Z', {outcome: 'emergencyHazard'});
+
+  expect(getCaseState([emergency, laterFinding, action]).emergency).toBe(false);
+});

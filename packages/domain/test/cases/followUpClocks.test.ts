@@ -11,9 +11,11 @@ import {
   getMilestone,
   listMilestones,
   PREVENTATIVE_ITEM,
+  SAFETY_ITEM,
 } from './builders';
 
-const investigation = buildInvestigation('2027-01-11');
+const investigation = buildInvestigation('2027-01-11', {workItems: [SAFETY_ITEM]});
+const investigationWithoutWork = buildInvestigation('2027-01-11');
 const preventativeInvestigation = buildInvestigation('2027-01-11', {
   workItems: [PREVENTATIVE_ITEM],
 });
@@ -76,6 +78,14 @@ describe('the summary', () => {
       ],
     ],
     [
+      'no work is listed, and both kinds are recorded as finished',
+      [
+        investigationWithoutWork,
+        safetyWork,
+        buildNoteEvent('preventativeWorkCompleted', '2027-01-14'),
+      ],
+    ],
+    [
       'each item has a completion date',
       [
         preventativeInvestigation,
@@ -97,6 +107,14 @@ describe('the summary', () => {
       [investigation, buildNoteEvent('safetyWorkCompleted', '2027-01-15')],
     ],
     ['preventative work is outstanding', [preventativeInvestigation, safetyWork]],
+    ['the home is made safe and no work is listed', [investigationWithoutWork, safetyWork]],
+    [
+      'an emergency is made safe and no work is listed',
+      [
+        buildInvestigation('2027-01-11', {outcome: 'emergencyHazard'}),
+        buildNoteEvent('emergencyActionCompleted', '2027-01-11'),
+      ],
+    ],
     [
       'a further investigation is needed',
       [buildInvestigation('2027-01-11', {needsFurtherInvestigation: true}), safetyWork],
@@ -105,6 +123,18 @@ describe('the summary', () => {
     const input = buildInput(events, {now: '2027-01-15T12:00:00.000Z'});
 
     expect(getMilestone(input, 'summary').state).toBe('overdue');
+  });
+
+  test('of a renewed investigation is required while earlier work is outstanding', () => {
+    const input = buildInput([
+      buildInvestigation('2027-01-05', {workItems: [PREVENTATIVE_ITEM]}),
+      buildSummary('2027-01-06'),
+      buildNoteEvent('inspectionRequested', '2027-01-07'),
+      investigation,
+      safetyWork,
+    ]);
+
+    expect(listMilestones(input, 'summary').map(({state}) => state)).toEqual(['met', 'dueSoon']);
   });
 });
 

@@ -1,4 +1,4 @@
-import {addHours, compareInstants, compareMinutes, getEarlierInstant} from '../../time';
+import {addHours, compareInstants, compareMinutes, getEarlierInstant, isAfter} from '../../time';
 import {getInvestigatedHazardTypes} from '../eventQueries';
 import type {CaseEventOfType} from '../events';
 import type {HazardType} from '../hazardTypes';
@@ -7,8 +7,14 @@ import {buildMilestoneId, type Clock, isClockRunning} from './clock';
 import {getEventsByArrival} from './timeline';
 import type {CaseClockInput, CaseHistory} from './types';
 
-interface Emergency extends Pick<Clock, 'id' | 'startsAt' | 'doneAt' | 'cancelledAt'> {
+/** One event's statement that there is an emergency. */
+interface EmergencyReport extends Pick<Clock, 'id' | 'startsAt'> {
   hazardTypes: HazardType[];
+}
+
+/** Has the `id` and `hazardTypes` of the first of `reports`, and the earliest `startsAt`. */
+interface Emergency extends EmergencyReport, Pick<Clock, 'doneAt' | 'cancelledAt'> {
+  reports: EmergencyReport[];
 }
 
 type EmergencyTrigger = CaseEventOfType<'emergencyRaised' | 'investigationCompleted'>;
@@ -36,37 +42,59 @@ function isSameEmergency(emergency: Emergency, trigger: EmergencyTrigger): boole
   return isClockRunning(emergency);
 }
 
+function combineReports(reports: EmergencyReport[]): Omit<Emergency, 'doneAt' | 'cancelledAt'> {
+  const combinedReport = reports.reduce((first, next) => ({
+    ...first,
+    startsAt: getEarlierInstant(first.startsAt, next.startsAt),
+  }));
+  return {...combinedReport, reports};
+}
+
 function startEmergency(state: ReplayState, trigger: EmergencyTrigger): void {
-  const startsAt = getStartTime(state, trigger);
+  const isFinding = trigger.type === 'investigationCompleted';
+  const report: EmergencyReport = {
+    id: buildMilestoneId('emergency', trigger.id),
+    startsAt: getStartTime(state, trigger),
+    hazardTypes: isFinding
+      ? getInvestigatedHazardTypes(trigger, state.caseRecord)
+      : state.caseRecord.hazardTypes,
+  };
   const existing = state.emergencies.find(emergency => isSameEmergency(emergency, trigger));
-  if (existing) {
-    existing.startsAt = getEarlierInstant(existing.startsAt, startsAt);
+  if (!existing) {
+    const [doneAt = null] = state.unmatchedActionTimes
+      .filter(time => compareMinutes(time, trigger.occurredAt) >= 0)
+      .sort(compareInstants);
+    state.emergencies.push({...combineReports([report]), doneAt, cancelledAt: null});
     return;
   }
-  const actionTimes = state.unmatchedActionTimes.filter(
-    time => compareMinutes(time, trigger.occurredAt) >= 0,
-  );
-  state.emergencies.push({
-    id: buildMilestoneId('emergency', trigger.id),
-    startsAt,
-    doneAt: actionTimes.sort(compareInstants)[0] ?? null,
-    cancelledAt: null,
-    hazardTypes:
-      trigger.type === 'investigationCompleted'
-        ? getInvestigatedHazardTypes(trigger, state.caseRecord)
-        : state.caseRecord.hazardTypes,
-  });
+  // The investigation of a known emergency reports no new one.
+  if (!isFinding || isAfter(existing.startsAt, report.startsAt)) {
+    Object.assign(existing, combineReports([...existing.reports, report]));
+  }
+}
+
+/** An action that arrives late does not complete what was reported after its `doneAt`. */
+function splitEmergency(state: ReplayState, emergency: Emergency, doneAt: string): void {
+  const isLater = (report: EmergencyReport) => compareMinutes(report.startsAt, doneAt) > 0;
+  const {reports} = emergency;
+  if (reports.some(isLater)) {
+    state.emergencies.push({...emergency, ...combineReports(reports.filter(isLater))});
+    Object.assign(emergency, combineReports(reports.filter(report => !isLater(report))));
+  }
 }
 
 function completeEmergency(state: ReplayState, doneAt: string): void {
   const emergency = state.emergencies
     .filter(({startsAt}) => compareMinutes(startsAt, doneAt) <= 0)
     .at(-1);
-  if (emergency) {
-    emergency.doneAt = getEarlierInstant(emergency.doneAt ?? doneAt, doneAt);
-  } else {
+  if (!emergency) {
     state.unmatchedActionTimes.push(doneAt);
+    return;
   }
+  if (isClockRunning(emergency)) {
+    splitEmergency(state, emergency, doneAt);
+  }
+  emergency.doneAt = getEarlierInstant(emergency.doneAt ?? doneAt, doneAt);
 }
 
 function cancelEmergency(emergency: Emergency | undefined, cancelledAt: string): void {
@@ -101,11 +129,14 @@ function replayEmergencies(history: CaseHistory): Emergency[] {
 }
 
 export function computeEmergencyClocks(input: CaseClockInput): Clock[] {
-  return replayEmergencies(input).map(({hazardTypes, ...emergency}) => ({
-    ...emergency,
+  return replayEmergencies(input).map(({id, startsAt, doneAt, cancelledAt, hazardTypes}) => ({
+    id,
     kind: 'emergency',
-    basis: getMilestoneBasis({hazardTypes, awareAt: emergency.startsAt, isEmergency: true}),
-    triggeredAt: emergency.startsAt,
-    dueAt: addHours(emergency.startsAt, input.clockDefaults.emergencyHours),
+    basis: getMilestoneBasis({hazardTypes, awareAt: startsAt, isEmergency: true}),
+    triggeredAt: startsAt,
+    startsAt,
+    dueAt: addHours(startsAt, input.clockDefaults.emergencyHours),
+    doneAt,
+    cancelledAt,
   }));
 }

@@ -1,5 +1,5 @@
 import {addCalendarDays, convertToLondonDate, getEndOfLondonDay, isAfter} from '../../time';
-import {getActiveEvents, getInvestigatedHazardTypes} from '../eventQueries';
+import {filterEvents, getActiveEvents, getInvestigatedHazardTypes} from '../eventQueries';
 import type {MilestoneBasis, MilestoneKind} from '../milestone';
 import {getMilestoneBasis} from './basis';
 import {
@@ -12,7 +12,7 @@ import {
 } from './clock';
 import {type Investigation, listInvestigations, requiresSafetyWork} from './investigations';
 import type {CaseClockInput} from './types';
-import {listInvestigationWork} from './workItems';
+import {listInvestigationWork, type WorkItemProgress} from './workItems';
 
 /** Reg 13(2). */
 const PREVENTATIVE_ACTION_WORKING_DAYS = 5;
@@ -52,21 +52,35 @@ function createClock(
   };
 }
 
+/** Returns the work that `investigation` and the earlier ones of its cycle require. */
+function listRequiredWork(investigation: Investigation, input: CaseClockInput): WorkItemProgress[] {
+  return listInvestigations(input)
+    .filter(({cycleStartedAt}) => cycleStartedAt === investigation.cycleStartedAt)
+    .filter(({event}) => !isAfter(event.occurredAt, investigation.event.occurredAt))
+    .flatMap(earlier => listInvestigationWork(earlier, input.events))
+    .filter(({status}) => status !== 'notRequired');
+}
+
 /** Reg 9(1). While a further investigation is needed, the required work is not yet known. */
 function isAllWorkFinishedBy(
   dueAt: string,
   investigation: Investigation,
   input: CaseClockInput,
 ): boolean {
-  const {event, madeSafeAt} = investigation;
-  if (event.outcome === 'noHazard' || event.needsFurtherInvestigation) {
+  const {event, madeSafeAt, laterEvents} = investigation;
+  const wasMadeSafe = madeSafeAt !== null && !isAfter(madeSafeAt, dueAt);
+  if (!wasMadeSafe || event.outcome === 'noHazard' || event.needsFurtherInvestigation) {
     return false;
   }
+  const items = listRequiredWork(investigation, input);
+  if (items.length === 0) {
+    // Work items are optional, so an empty list does not show that no preventative work remains.
+    return filterEvents(laterEvents, 'preventativeWorkCompleted').some(
+      ({occurredAt}) => !isAfter(occurredAt, dueAt),
+    );
+  }
   const dueDate = convertToLondonDate(dueAt);
-  const areItemsFinished = listInvestigationWork(investigation, input.events).every(
-    ({completedDate}) => completedDate !== null && completedDate <= dueDate,
-  );
-  return madeSafeAt !== null && !isAfter(madeSafeAt, dueAt) && areItemsFinished;
+  return items.every(({completedDate}) => completedDate !== null && completedDate <= dueDate);
 }
 
 function computeSummaryClock(investigation: Investigation, input: CaseClockInput): Clock {

@@ -24,7 +24,7 @@ export function isSafetyMilestone({kind}: Pick<Milestone, 'kind'>): boolean {
 }
 
 /** Returns 0 on the due date and after it. */
-export function getRemainingWorkingDays(
+function getRemainingWorkingDays(
   dueAt: string,
   now: string,
   bankHolidays: readonly string[],
