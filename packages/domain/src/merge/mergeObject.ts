@@ -2,12 +2,12 @@ import {isDeepEqual} from './isDeepEqual';
 import type {JsonObject} from './isDeepEqual';
 import type {MergeRule} from './mergeRules';
 
-/** A field, or a group of fields, that both sides changed to different values. */
+/** Fields that both sides changed to different values, or a child whose deletion lost to an edit. */
 export interface MergeConflict {
   /** Field names and child keys leading to the object, such as `['rooms', roomId]`. */
   path: string[];
-  /** The server's values, which the merge replaced. */
-  overwrittenFields: JsonObject;
+  /** The server's values, which the merge replaced. Null for a deletion, by either side. */
+  overwrittenFields: JsonObject | null;
 }
 
 /** `base` is undefined where both sides created the value. */
@@ -104,6 +104,9 @@ function mergeChildren(
     } else if (hasChanged(baseChild, child, omitGeneratedFields(Object.keys(child), rule))) {
       // Only one side has the child. It is new or edited there, which beats a delete.
       mergedChildren.push(child);
+      if (baseChild) {
+        scope.conflicts.push({path: [...scope.path, key], overwrittenFields: null});
+      }
     }
   }
   return mergedChildren;

@@ -47,22 +47,6 @@ function findContestedPhotoIds(
     .map(photo => photo.id);
 }
 
-/**
- * Without these photos in the base they count as newly attached by the side that edited them, so
- * the merge restores the references to them, and their owners, along with their metadata.
- */
-function removeContestedPhotos(
-  base: SurveyRecord,
-  local: SurveyRecord,
-  server: SurveyRecord,
-): SurveyRecord {
-  const photoIds = [
-    ...findContestedPhotoIds(base, local, server),
-    ...findContestedPhotoIds(base, server, local),
-  ];
-  return photoIds.length === 0 ? base : removePhotos(base, photoIds);
-}
-
 function restoreChildren<Child extends {id: string}>(
   children: Child[],
   referencedIds: ReadonlySet<string>,
@@ -98,10 +82,29 @@ function mergeSurvey(
   local: SurveyRecord,
   server: SurveyRecord,
 ): MergeResult<SurveyRecord> {
-  const effectiveBase = base && removeContestedPhotos(base, local, server);
+  if (!base) {
+    const {record, conflicts} = mergeByRule(null, local, server, SURVEY_MERGE_RULE);
+    return {record: recomputeSurvey(record), conflicts};
+  }
+  const contestedPhotoIds = [
+    ...findContestedPhotoIds(base, local, server),
+    ...findContestedPhotoIds(base, server, local),
+  ];
+  // Without these photos in the base they count as newly attached by the side that edited them, so
+  // the merge restores the references to them, and their owners, along with their metadata.
+  const effectiveBase = removePhotos(base, contestedPhotoIds);
   const {record, conflicts} = mergeByRule(effectiveBase, local, server, SURVEY_MERGE_RULE);
-  const restoredRecord = base ? restoreReferencedChildren(record, base) : record;
-  return {record: recomputeSurvey(restoredRecord), conflicts};
+  const restoredRecord = restoreReferencedChildren(record, base);
+  const restoredPaths = [
+    ...restoredRecord.rooms
+      .filter(room => !record.rooms.includes(room))
+      .map(({id}) => ['rooms', id]),
+    ...contestedPhotoIds.map(id => ['photos', id]),
+  ];
+  return {
+    record: recomputeSurvey(restoredRecord),
+    conflicts: [...conflicts, ...restoredPaths.map(path => ({path, overwrittenFields: null}))],
+  };
 }
 
 /**

@@ -1,7 +1,15 @@
-import {createCorrection, describeConflicts, diffCases, diffSurveys, mergeRecord} from '../../src';
+import {
+  createCorrection,
+  describeConflicts,
+  diffCases,
+  diffSurveys,
+  mergeRecord,
+  removeRoom,
+} from '../../src';
 import type {SurveyRecord} from '../../src';
 import {buildFullSurvey} from '../survey/buildFullSurvey';
 import {
+  buildPhoto,
   buildRoom,
   buildSurvey,
   buildSurveyWithObservation,
@@ -148,6 +156,26 @@ describe('describeConflicts', () => {
     expect(describeConflicts(mergeRecord(buildSurveyWithReading(), local, server))).toEqual([
       {label: 'Bedroom 2 · North wall · Surface temperature', before: '−3.5 °C', after: '18.0 °C'},
     ]);
+  });
+
+  test.each([
+    ['a rename', buildSurvey({rooms: [buildRoom({name: 'Nursery'})]}), 'Nursery'],
+    ['a new reading', buildSurveyWithReading(), 'Bedroom 2'],
+  ])('names a deleted room that %s restored', (_edit, edited, label) => {
+    const result = mergeRecord(buildSurvey(), removeRoom(buildSurvey(), 'room-1'), edited);
+
+    expect(describeConflicts(result)).toEqual([
+      {label, before: 'Deleted on one device', after: 'Kept, because another device changed it'},
+    ]);
+  });
+
+  test('names a deleted photo that a caption restored', () => {
+    const base = buildSurveyWithReading();
+    const captioned = {...base, photos: [buildPhoto({caption: 'Corner'})]};
+
+    const result = mergeRecord(base, captioned, buildSurveyWithReading({photoIds: []}));
+
+    expect(describeConflicts(result)).toMatchObject([{label: 'Bedroom 2 · North wall · Photo 1'}]);
   });
 
   test('gives the overwritten and kept values of a case', () => {

@@ -10,7 +10,7 @@ import type {MergeRule} from '../mergeRules';
 import {diffCases} from './diffCases';
 import type {MemberNames} from './diffCases';
 import type {FieldChange} from './diffItems';
-import {diffEnteredValues} from './diffSurveys';
+import {diffEnteredValues, listAddedItemTitles} from './diffSurveys';
 
 function revertConflict(target: JsonObject, conflict: MergeConflict, rule: MergeRule): JsonObject {
   const [field, ...fieldPath] = conflict.path;
@@ -27,15 +27,17 @@ function revertConflict(target: JsonObject, conflict: MergeConflict, rule: Merge
   }
   const childRule = rule.childArrays?.[field] ?? {};
   const [childKey, ...childPath] = fieldPath;
-  const children = (target[field] as JsonObject[]).map(child =>
-    getChildKey(child, childRule) === childKey
-      ? revertConflict(child, {...conflict, path: childPath}, childRule)
-      : child,
-  );
+  const children = (target[field] as JsonObject[]).flatMap(child => {
+    if (getChildKey(child, childRule) !== childKey) {
+      return [child];
+    }
+    const wasDeleted = childPath.length === 0 && conflict.overwrittenFields === null;
+    return wasDeleted ? [] : [revertConflict(child, {...conflict, path: childPath}, childRule)];
+  });
   return {...target, [field]: children};
 }
 
-/** Returns the record that the merge would have given if the server had won every conflict. */
+/** Returns the record that the merge would have given if the losing side had won `conflicts`. */
 function revertConflicts<Merged>(
   record: Merged,
   conflicts: readonly MergeConflict[],
@@ -47,6 +49,24 @@ function revertConflicts<Merged>(
   ) as Merged;
 }
 
+function describeSurveyConflicts(
+  record: SurveyRecord,
+  conflicts: readonly MergeConflict[],
+): FieldChange[] {
+  const overwrites = conflicts.filter(conflict => conflict.overwrittenFields !== null);
+  const deletions = conflicts.filter(conflict => conflict.overwrittenFields === null);
+  return [
+    ...diffEnteredValues(revertConflicts(record, overwrites, SURVEY_MERGE_RULE), record),
+    ...listAddedItemTitles(revertConflicts(record, deletions, SURVEY_MERGE_RULE), record).map(
+      label => ({
+        label,
+        before: 'Deleted on one device',
+        after: 'Kept, because another device changed it',
+      }),
+    ),
+  ];
+}
+
 /** Describes the conflicts of a merge: `before` is the overwritten value and `after` the kept one. */
 export function describeConflicts(
   {record, conflicts}: MergeResult<CaseRecord | SurveyRecord>,
@@ -56,6 +76,6 @@ export function describeConflicts(
     return [];
   }
   return isSurveyRecord(record)
-    ? diffEnteredValues(revertConflicts(record, conflicts, SURVEY_MERGE_RULE), record)
+    ? describeSurveyConflicts(record, conflicts)
     : diffCases(revertConflicts(record, conflicts, CASE_MERGE_RULE), record, members);
 }

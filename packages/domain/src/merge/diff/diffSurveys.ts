@@ -1,4 +1,4 @@
-import {describeSurvey} from '../../survey/description';
+import {describeSurvey, getFullItemTitle} from '../../survey/description';
 import type {DescribedItem, DescribedSection} from '../../survey/description';
 import type {SurveyRecord} from '../../survey/types';
 import {diffItems, omitGeneratedFields} from './diffItems';
@@ -26,4 +26,11 @@ export function diffSurveys(before: SurveyRecord, after: SurveyRecord): FieldCha
 /** Lists only the changes to values that a user entered. */
 export function diffEnteredValues(before: SurveyRecord, after: SurveyRecord): FieldChange[] {
   return diffItems(listEnteredItems(before), listEnteredItems(after));
+}
+
+export function listAddedItemTitles(before: SurveyRecord, after: SurveyRecord): string[] {
+  const beforeKeys = new Set(listContentItems(before).map(item => item.key));
+  return listContentItems(after)
+    .filter(item => !beforeKeys.has(item.key))
+    .map(getFullItemTitle);
 }
