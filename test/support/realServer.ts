@@ -29,7 +29,7 @@ export interface RealServer {
   stop(): Promise<void>;
 }
 
-export async function executeSql(databaseUrl: string, sql: string): Promise<void> {
+async function executeSql(databaseUrl: string, sql: string): Promise<void> {
   const commandArguments = ['--input-type=commonjs', '--eval', SQL_SCRIPT, databaseUrl, sql];
   await promisify(execFile)(process.execPath, commandArguments, {cwd: SERVER_DIRECTORY});
 }

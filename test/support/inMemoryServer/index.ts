@@ -139,5 +139,3 @@ export function createInMemoryServer() {
     },
   };
 }
-
-export type InMemoryServer = ReturnType<typeof createInMemoryServer>;

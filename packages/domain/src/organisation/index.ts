@@ -1,2 +1,1 @@
-export * from './clockSettings';
 export * from './types';

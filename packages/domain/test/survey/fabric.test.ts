@@ -9,7 +9,6 @@ import {
   createLayer,
   getKeys,
   moveLayer,
-  removeLayer,
   searchMaterials,
   setElementType,
   setLayerThickness,
@@ -113,8 +112,12 @@ describe('layer order', () => {
 
   test('a layer added after a removal goes on the inside face', () => {
     const plaster = createLayer({id: 'd', material: MATERIALS.densePlaster});
+    const wall = {
+      ...THREE_LAYER_WALL,
+      layers: THREE_LAYER_WALL.layers.filter(({id}) => id !== 'a'),
+    };
 
-    expect(addLayer(removeLayer(THREE_LAYER_WALL, 'a'), plaster).layers).toMatchObject([
+    expect(addLayer(wall, plaster).layers).toMatchObject([
       {id: 'b', order: 1},
       {id: 'c', order: 2},
       {id: 'd', order: 3, material: 'Dense plaster', thicknessMm: 13, lambda: 0.57},

@@ -7,7 +7,7 @@ export const LIKELIHOOD_SCALE: readonly number[] = [
   5000, 3000, 2000, 1000, 500, 300, 200, 100, 50, 30, 20, 10, 5, 3, 2, 1,
 ];
 
-export const BAND_MIN_SCORES: Record<HazardBand, number> = {
+const BAND_MIN_SCORES: Record<HazardBand, number> = {
   A: 5000,
   B: 2000,
   C: 1000,

@@ -23,7 +23,7 @@ import {
 } from './model';
 import type {DescribedItem} from './model';
 
-export const CHECK_RESULT_TONES: Record<CheckResult, StatusTone> = {
+const CHECK_RESULT_TONES: Record<CheckResult, StatusTone> = {
   ok: 'success',
   defective: 'danger',
   notSeen: 'neutral',

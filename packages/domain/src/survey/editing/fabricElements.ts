@@ -51,12 +51,6 @@ export function addLayer(element: FabricElement, layer: NewLayer): FabricElement
   return setLayers(element, [...element.layers, {...layer, order}]);
 }
 
-export function removeLayer(element: FabricElement, layerId: string): FabricElement {
-  // The others are not renumbered, since a merge would take that for an edit to each of them.
-  const layers = element.layers.filter(layer => layer.id !== layerId);
-  return setLayers(element, layers);
-}
-
 /** Moves a layer one position outwards (−1) or inwards (1). At either face it stays. */
 export function moveLayer(element: FabricElement, layerId: string, offset: 1 | -1): FabricElement {
   const layers = sortLayers(element.layers);

@@ -6,7 +6,7 @@ import {HARM_CLASS_LABELS} from '../hazardScore';
 import type {HarmClass, HazardScore} from '../hazardScore';
 
 /** The outcome scale points of SI 2026/571. */
-export const OUTCOME_SCALE_PCT: readonly number[] = [0, 0.1, 0.2, 0.5, 1, 2, 5, 10, 20, 30, 50];
+const OUTCOME_SCALE_PCT: readonly number[] = [0, 0.1, 0.2, 0.5, 1, 2, 5, 10, 20, 30, 50];
 
 const HARM_CLASSES = getKeys(HARM_CLASS_LABELS);
 

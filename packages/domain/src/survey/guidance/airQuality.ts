@@ -36,7 +36,7 @@ export function convertCoToMgPerM3(ppm: number): number {
   return ppm * CO_MG_PER_M3_PER_PPM;
 }
 
-export function convertCoToPpm(mgPerM3: number): number {
+function convertCoToPpm(mgPerM3: number): number {
   return mgPerM3 / CO_MG_PER_M3_PER_PPM;
 }
 
