@@ -33,11 +33,7 @@ function isReady(entry: OutboxEntry, unresolvedEntries: readonly OutboxEntry[]):
   );
 }
 
-/** Returns the next push of one case's records, in outbox order. */
-export function selectRecordBatch(
-  entries: readonly OutboxEntry[],
-  nowMs: number,
-): OutboxEntry<OutboxItem>[] {
+function listReadyRecords(entries: readonly OutboxEntry[]): OutboxEntry<OutboxItem>[] {
   const batch: OutboxEntry<OutboxItem>[] = [];
   const skippedEntries: OutboxEntry[] = [];
   let byteCount = 0;
@@ -56,8 +52,25 @@ export function selectRecordBatch(
     const isSuccessor = batch.some(({item}) => item.entityId === entry.item.entityId);
     (isSuccessor ? skippedEntries : batch).push(entry);
   }
+  return batch;
+}
+
+/** Returns the next push of one case's records, in outbox order. */
+export function selectRecordBatch(
+  entries: readonly OutboxEntry[],
+  nowMs: number,
+): OutboxEntry<OutboxItem>[] {
+  // A survey can be too large for a link or a proxy, and must not then hold back the case's events.
+  const hasDeferredSurvey = entries.some(
+    ({item, attemptCount}) => item.entity === 'survey' && attemptCount > 0,
+  );
+  const candidates = hasDeferredSurvey
+    ? [entries.filter(({item}) => item.entity !== 'survey'), entries]
+    : [entries];
   // A new item, which may be an emergency, does not wait for the backoff of earlier ones.
-  return batch.some(entry => isDue(entry, nowMs)) ? batch : [];
+  return (
+    candidates.map(listReadyRecords).find(batch => batch.some(entry => isDue(entry, nowMs))) ?? []
+  );
 }
 
 export function selectUploads(

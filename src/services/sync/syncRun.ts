@@ -37,6 +37,20 @@ export function createSyncRunner(
     return hasMore;
   }
 
+  async function sendEachCase(sendCase: (caseId: string) => Promise<unknown>): Promise<void> {
+    for (const caseId of listQueuedCaseIds()) {
+      try {
+        await sendCase(caseId);
+      } catch (error) {
+        if (!(error instanceof ApiError && error.kind === 'network')) {
+          throw error;
+        }
+        // A proxy can reset the connection for one large body. The run ends only if this fails too.
+        await pullPage(FIRST_PAGE_SIZE);
+      }
+    }
+  }
+
   /** Resolves to whether another pull is needed. */
   const sendRecords = coalesceCalls(async () => {
     // The first page reveals a restored server before anything is pushed to it. A page that only
@@ -47,23 +61,21 @@ export function createSyncRunner(
       }
       return true;
     });
-    for (const caseId of listQueuedCaseIds()) {
-      await withCopyLock(pushBatches, context, caseId, selectRecordBatch);
-    }
+    await sendEachCase(caseId => withCopyLock(pushBatches, context, caseId, selectRecordBatch));
     return hasMorePages;
   });
 
-  const sendPhotosAndSeals = coalesceCalls(async () => {
-    for (const caseId of listQueuedCaseIds()) {
+  const sendPhotosAndSeals = coalesceCalls(() =>
+    sendEachCase(caseId =>
       // A seal's result can queue more work: photos to send again, or a new correction.
-      await repeatWhileTrue(async () => {
+      repeatWhileTrue(async () => {
         await uploadCasePhotos(context, caseId);
         const hasSentSeal = await withCopyLock(pushBatches, context, caseId, selectSealBatch);
         const hasSentRecords = await withCopyLock(pushBatches, context, caseId, selectRecordBatch);
         return hasSentSeal || hasSentRecords;
-      });
-    }
-  });
+      }),
+    ),
+  );
 
   const pullRemainingPages = coalesceCalls(() => repeatWhileTrue(pullPage));
 

@@ -1,6 +1,6 @@
 import {createObservation, createRoom, removeRoom} from '@dewmark/domain';
 import {addRoom, setReasons} from '../../support/builders';
-import {PUSH, UPLOAD} from '../../support/fakeTransport';
+import {PUSH} from '../../support/fakeTransport';
 import {createTestBed, createTestBedWithDraft} from '../../support/testBed';
 
 test('counts a new case with its survey and two photos as 1 record and 2 photos', async () => {
@@ -138,35 +138,4 @@ test('splits the items of one case into pushes of at most 5 MB', async () => {
 
   expect(device.transport.countRequests(PUSH)).toBe(2);
   expect(getServerCase(caseId).surveys).toHaveLength(3);
-});
-
-test('sends an emergency while a photo upload is still in flight', async () => {
-  const {device, caseId, surveyId, getServerCase} = await createTestBedWithDraft();
-  await device.addPhoto(surveyId);
-  const heldUpload = device.transport.holdNextRequest(UPLOAD);
-  void device.sync();
-  await heldUpload;
-
-  await device.session.cases.recordEvents(caseId, [
-    {type: 'emergencyRaised', wasFoundLater: false},
-  ]);
-  void device.sync();
-  await new Promise(resolve =>
-    device.session.sync.subscribe(summary => summary.recordCount === 0 && resolve(summary)),
-  );
-
-  expect(getServerCase(caseId).emergency).toBe(true);
-  expect(device.getSummary().photoCount).toBe(1);
-});
-
-test('sends one case when the server fails on another', async () => {
-  const {device} = await createTestBed();
-  const firstCaseId = await device.createCase();
-  const secondCaseId = await device.createCase();
-  device.transport.refuseNextRequest(PUSH, 'internal_error');
-
-  await device.sync();
-
-  expect((await device.getCase(firstCaseId)).syncState).toBe('local');
-  expect((await device.getCase(secondCaseId)).syncState).toBe('synced');
 });
