@@ -67,10 +67,10 @@ export function createFakeTransport(sendToServer: SendRequest) {
     },
 
     /** Refuses the next push, and names its first item as the cause. */
-    refuseNextItem(code: ProblemCode): void {
+    refuseNextItem(code: ProblemCode, extensions?: Partial<Problem>): void {
       transport.interceptNext(PUSH, async request => {
         const {items}: PushRequest = await request.json();
-        return new ProblemError(code, {itemId: items[0]?.id}).toResponse();
+        return new ProblemError(code, {...extensions, itemId: items[0]?.id}).toResponse();
       });
     },
 

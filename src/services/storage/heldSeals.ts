@@ -1,5 +1,40 @@
-import type {ChainEntry} from '@dewmark/domain';
+import {isSealedDocument, type ChainEntry} from '@dewmark/domain';
 import {queryJson, type Sql} from './database';
+
+/** A document that cannot be parsed would make every read of its case, and so every pull, fail. */
+function omitDamagedDocument(entry: ChainEntry): ChainEntry {
+  const isDamaged = entry.canonicalJson !== null && !isSealedDocument(entry.canonicalJson);
+  return isDamaged ? {...entry, canonicalJson: null} : entry;
+}
+
+async function insertSeal(sql: Sql, uprn: string, entry: ChainEntry): Promise<void> {
+  await sql.query(
+    `INSERT INTO held_seals
+       (uprn, chain_index, case_id, survey_id, seal_hash, has_content, entry_json)
+     VALUES (?, ?, ?, ?, ?, ?, ?)
+     ON CONFLICT DO UPDATE
+     SET has_content = 1, entry_json = json_set(entry_json, '$.canonicalJson', excluded.entry_json ->> 'canonicalJson')
+     WHERE NOT has_content AND excluded.has_content AND seal_hash = excluded.seal_hash`,
+    [
+      uprn,
+      entry.chainIndex,
+      entry.caseId,
+      entry.surveyId,
+      entry.sealHash,
+      Number(entry.canonicalJson !== null),
+      JSON.stringify(entry),
+    ],
+  );
+}
+
+/** A seal of other content, such as the backup's older draft, does not replace a lost seal. */
+async function deleteReplacedLostSeal(sql: Sql, uprn: string, entry: ChainEntry): Promise<void> {
+  await sql.query(
+    `DELETE FROM held_seals WHERE uprn = ? AND is_lost AND survey_id = ?
+     AND coalesce(entry_json ->> 'canonicalJson' -> 'survey' = ? -> 'survey', TRUE)`,
+    [uprn, entry.surveyId, entry.canonicalJson],
+  );
+}
 
 /**
  * Stores each entry unless one is already held at its position: the first one received is the
@@ -10,28 +45,9 @@ export async function holdSeals(
   uprn: string,
   entries: readonly ChainEntry[],
 ): Promise<void> {
-  for (const entry of entries) {
-    await sql.query(
-      `INSERT INTO held_seals
-         (uprn, chain_index, case_id, survey_id, seal_hash, has_content, entry_json)
-       VALUES (?, ?, ?, ?, ?, ?, ?)
-       ON CONFLICT DO UPDATE
-       SET has_content = 1, entry_json = json_set(entry_json, '$.canonicalJson', excluded.entry_json ->> 'canonicalJson')
-       WHERE NOT has_content AND excluded.has_content AND seal_hash = excluded.seal_hash`,
-      [
-        uprn,
-        entry.chainIndex,
-        entry.caseId,
-        entry.surveyId,
-        entry.sealHash,
-        Number(entry.canonicalJson !== null),
-        JSON.stringify(entry),
-      ],
-    );
-    await sql.query('DELETE FROM held_seals WHERE uprn = ? AND is_lost AND survey_id = ?', [
-      uprn,
-      entry.surveyId,
-    ]);
+  for (const entry of entries.map(omitDamagedDocument)) {
+    await insertSeal(sql, uprn, entry);
+    await deleteReplacedLostSeal(sql, uprn, entry);
   }
 }
 

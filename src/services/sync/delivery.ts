@@ -1,6 +1,12 @@
 import {ApiError} from '../api/apiError';
 import type {Problem} from '../api/types';
-import {deleteEntries, listEntityEntries, updateEntries, type OutboxEntry} from '../storage/outbox';
+import {
+  deleteEntries,
+  freezeOpenEntries,
+  listEntityEntries,
+  updateEntries,
+  type OutboxEntry,
+} from '../storage/outbox';
 import type {Transaction} from '../storage/store';
 import {getRetryDelayMs} from './backoff';
 import {replaceEntry} from './enqueue';
@@ -67,10 +73,15 @@ export async function failEntry(
   const successors = (await listEntityEntries(transaction, entry.item.entityId)).filter(
     ({sequence, item}) => sequence > entry.sequence && item.op !== 'seal',
   );
-  const latestItem = successors.at(-1)?.item;
-  if (entry.item.op === 'upsert' && latestItem) {
+  if (entry.item.op === 'upsert' && successors.length > 0) {
     await deleteEntries(transaction, successors);
-    await replaceEntry(transaction, entry, latestItem);
+    await replaceEntry(
+      transaction,
+      entry,
+      successors.map(({item}) => item),
+    );
+    // The replacement lacks any change that was pulled after its last successor was written.
+    await freezeOpenEntries(transaction, entry.caseId);
     return;
   }
   await updateEntries(transaction, [entry], ({attemptCount}) => ({

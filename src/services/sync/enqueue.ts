@@ -1,7 +1,13 @@
-import {extractSurveyRecord, type SurveyRecord} from '@dewmark/domain';
+import {
+  extractSurveyRecord,
+  mergeRecord,
+  type CaseRecord,
+  type SurveyRecord,
+} from '@dewmark/domain';
 import type {OutboxItem} from '../api/types';
 import {
   deleteEntries,
+  freezeOpenEntries,
   listEntityEntries,
   saveEntry,
   type OutboxEntry,
@@ -19,14 +25,31 @@ import {
 } from './outboxItems';
 import {refreshCase} from './refreshCase';
 
-/** Replaces an upsert with a later `item` for the same record, and keeps its `baseRecord`. */
+type EditItem = CaseItem | SurveyUpsertItem;
+type EditedRecord = CaseRecord | SurveyRecord;
+
+/**
+ * Returns the base for one item that has the changes of `earlier` and `later`. Changes that were
+ * pulled between the two become part of it, so that `later` can undo them.
+ */
+function combineBaseRecords(earlier: EditItem, later: EditItem): EditedRecord | null {
+  const {baseRecord, record} = earlier;
+  if (!baseRecord || !later.baseRecord || later.baseRecord === record) {
+    return baseRecord;
+  }
+  return mergeRecord<EditedRecord>(record, later.baseRecord, baseRecord).record;
+}
+
+/** Replaces an upsert with one item that also has the changes of `laterItems`, for its record. */
 export async function replaceEntry(
   transaction: Transaction,
   entry: OutboxEntry,
-  item: QueuedItem,
+  laterItems: readonly QueuedItem[],
 ): Promise<OutboxItem> {
-  const {baseRecord} = entry.item as OutboxItem;
-  const replacement = {...item, id: transaction.createId(), baseRecord} as OutboxItem;
+  const combinedItem = ([entry.item, ...laterItems] as EditItem[]).reduce(
+    (earlier, later) => ({...later, baseRecord: combineBaseRecords(earlier, later)}) as EditItem,
+  );
+  const replacement = {...combinedItem, id: transaction.createId()};
   await saveEntry(transaction, entry, replacement);
   return replacement;
 }
@@ -38,11 +61,11 @@ export async function replaceEntry(
 export async function enqueueEdit(
   transaction: Transaction,
   caseId: string,
-  item: CaseItem | SurveyUpsertItem,
+  item: EditItem,
   lastEntry: OutboxEntry | undefined,
 ): Promise<OutboxItem> {
   if (lastEntry?.state === 'open' || lastEntry?.state === 'failed') {
-    return replaceEntry(transaction, lastEntry, item);
+    return replaceEntry(transaction, lastEntry, [item]);
   }
   await saveEntry(transaction, {caseId}, item);
   return item;
@@ -96,11 +119,12 @@ export async function withdrawSeal(
 ): Promise<void> {
   const {caseId, item} = sealEntry;
   await deleteEntries(transaction, [sealEntry]);
-  if (findSurvey(await loadCaseView(transaction, caseId), item.entityId)) {
+  if (!item.lostSeal && findSurvey(await loadCaseView(transaction, caseId), item.entityId)) {
     await refreshCase(transaction, caseId);
   } else {
-    // Another device discarded the server's draft, so the seal held the only copy.
+    // The seal held the only copy: the server's draft was discarded, or is from an older backup.
     await enqueueNewDraft(transaction, {...item.record, finalisedAt: null});
+    await freezeOpenEntries(transaction, caseId);
   }
   await flagForReview(transaction, item.entityId, notice);
 }

@@ -1,4 +1,3 @@
-import type {Problem} from '../api/types';
 import {deleteEntries, findEntry, listEntityEntries, updateEntries} from '../storage/outbox';
 import {deletePhoto} from '../storage/photos';
 import type {FailedItemRow} from '../storage/queue';
@@ -23,26 +22,6 @@ export interface FailedItem {
   title: string;
   explanation: string;
   actions: FailedItemAction[];
-}
-
-const SUPERSEDED_EXPLANATION =
-  'A newer version was sealed after this case was reassigned. Ask a compliance lead to assign it back, then retry: your changes will become a correction.';
-
-/** For refusals whose own title does not say what to do next. */
-const EXPLANATIONS: Partial<Record<Problem['code'], string>> = {
-  not_found:
-    'This case is not assigned to you on the server. Ask a compliance lead to assign it, then retry.',
-  case_reassigned:
-    'This case is no longer assigned to you. Ask a compliance lead to assign it back and retry, or discard the change.',
-  survey_already_sealed: SUPERSEDED_EXPLANATION,
-  parent_superseded: SUPERSEDED_EXPLANATION,
-  validation_failed: 'The server did not accept one of the values. Check what was entered.',
-  payload_too_large: 'This is too large to send. Shorten its notes or remove some items.',
-  photo_hash_mismatch: 'The copy on this device is damaged. Retake or remove it.',
-};
-
-export function explainRefusal({code, title}: Problem): string {
-  return EXPLANATIONS[code] ?? `${title}.`;
 }
 
 function getTitle({entity, op, isCaseOnServer}: FailedItemRow): string {

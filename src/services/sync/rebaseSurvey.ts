@@ -40,8 +40,12 @@ function applyItem(target: SurveyRecord, item: SurveyItem): SurveyRecord {
     case 'upsert':
       return applyChange(target, item.baseRecord, item.record);
     case 'seal':
+      if (item.lostSeal) {
+        // No upsert carries a lost seal's values, so they are applied here, and nothing is deleted.
+        return applyChange(target, createSurveyRecord(target), item.record);
+      }
       // The other device's seal can omit rooms and photos that the server had already accepted from
-      // this one. Laying `target` over the finalised survey adds those, and changes no value.
+      // this one. Merging `target` onto the finalised survey adds those, and changes no value.
       return applyChange(copyIdentity(item.record, target), createSurveyRecord(target), target);
     case 'delete':
       return target;

@@ -5,7 +5,7 @@ import type {Transaction} from '../storage/store';
 import type {DraftNotice} from '../storage/surveyStates';
 import {deferEntries, failEntry} from './delivery';
 import {withdrawSeal} from './enqueue';
-import {explainRefusal} from './failedItems';
+import {explainRefusal} from './explainRefusal';
 import {isSealEntry, type SealItem} from './outboxItems';
 import {getPhotoName} from './photoReferences';
 import {rebaseSurvey} from './rebaseSurvey';
@@ -30,11 +30,11 @@ export function buildMissingPhotosNotice({record}: SealItem, photoIds: string[])
   };
 }
 
-function buildIncompleteNotice({missingItems, title}: Problem): DraftNotice {
+function buildIncompleteNotice(problem: Problem, item: SealItem): DraftNotice {
   return {
     reason: 'incomplete',
     message: 'The server could not seal this survey, so it is a draft again. Nothing is lost.',
-    details: missingItems?.map(item => item.message) ?? [title],
+    details: problem.missingItems?.map(({message}) => message) ?? [explainRefusal(problem, item)],
     photoIds: [],
   };
 }
@@ -87,8 +87,8 @@ export async function recoverEntry(
       return recoverMissingPhotos(transaction, entry, problem);
     }
     if (problem.status === 422) {
-      return withdrawSeal(transaction, entry, buildIncompleteNotice(problem));
+      return withdrawSeal(transaction, entry, buildIncompleteNotice(problem, entry.item));
     }
   }
-  return failEntry(transaction, entry, explainRefusal(problem));
+  return failEntry(transaction, entry, explainRefusal(problem, item));
 }

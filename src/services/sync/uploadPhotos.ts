@@ -10,7 +10,7 @@ import {
 import {findPhotoBytes, setPhotoState} from '../storage/photos';
 import {findSurvey, loadCaseView} from './caseView';
 import {failEntry, resolveSendError} from './delivery';
-import {explainRefusal} from './failedItems';
+import {explainRefusal} from './explainRefusal';
 import {collectPhotoReferences, getPhotoName} from './photoReferences';
 import {refreshCase} from './refreshCase';
 import {selectUploads} from './selectEntries';
@@ -26,7 +26,7 @@ function failUpload({store}: SyncContext, entry: UploadEntry, problem: Problem):
     const reference = view && collectPhotoReferences(view).get(entry.item.entityId);
     if (reference) {
       const photoName = getPhotoName(reference.photo, findSurvey(view, reference.surveyId));
-      await failEntry(transaction, entry, `${photoName}. ${explainRefusal(problem)}`);
+      await failEntry(transaction, entry, `${photoName}. ${explainRefusal(problem, entry.item)}`);
     }
   });
 }

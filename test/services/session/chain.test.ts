@@ -111,6 +111,43 @@ test('a device that never held the chain detects a recomputed one by its signatu
   expect(firstBreak).toMatchObject({version: 2, reason: 'signatureInvalid'});
 });
 
+describe.each([
+  {damage: 'could not be decrypted', canonicalJson: ''},
+  {damage: 'has no survey', canonicalJson: '{"formatVersion":1}'},
+])('a new device that receives a sealed document that $damage', ({canonicalJson}) => {
+  async function receiveDamagedDocument() {
+    const testBed = await createThreeVersions();
+    const intactEntries = requireValue(testBed.tenant.data.chains[UPRN]);
+    await testBed.receiveAlteredChain(entries =>
+      entries.map(entry => (entry.version === 2 ? {...entry, canonicalJson} : entry)),
+    );
+    return {...testBed, intactEntries, newDevice: await testBed.addLeadDevice()};
+  }
+
+  test('completes its pull', async () => {
+    const {newDevice} = await receiveDamagedDocument();
+
+    expect(newDevice.getSummary()).toMatchObject({hasCompletedPull: true, lastError: null});
+  });
+
+  test('reports a break at that version', async () => {
+    const {newDevice} = await receiveDamagedDocument();
+
+    const {firstBreak} = await newDevice.session.chain.verifyOnDevice(UPRN);
+
+    expect(firstBreak).toMatchObject({version: 2, reason: 'hashMismatch'});
+  });
+
+  test('shows the survey once the server is repaired', async () => {
+    const {newDevice, caseId, intactEntries, receiveAlteredChain} = await receiveDamagedDocument();
+    await receiveAlteredChain(() => intactEntries);
+
+    await newDevice.sync();
+
+    expect((await newDevice.getCase(caseId)).surveys).toHaveLength(3);
+  });
+});
+
 test('reports a malformed signature as a break', async () => {
   const {device, receiveAlteredChain} = await createThreeVersions();
 

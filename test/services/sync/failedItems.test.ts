@@ -32,6 +32,32 @@ test('describes a refused item with its address, cause and ways out', async () =
   });
 });
 
+test.each([
+  {
+    errors: [{field: 'items.0.record.readings.0.surfaceTempC', message: 'Enter 50 or less'}],
+    expectedExplanation: 'Readings · North wall · Surface temperature: Enter 50 or less.',
+  },
+  {
+    errors: [
+      {field: 'items.0.baseRecord.conclusion.reasons', message: 'Too long'},
+      {field: 'items.0.record.conclusion.reasons', message: 'Too long'},
+    ],
+    expectedExplanation: 'Conclusion · Reasons: Too long.',
+  },
+  {
+    errors: [{field: 'assigneeId', message: 'Choose someone with an active account'}],
+    expectedExplanation: 'Choose someone with an active account.',
+  },
+])('explains a refused value as "$expectedExplanation"', async ({errors, expectedExplanation}) => {
+  const {device, surveyId} = await createTestBedWithDraft();
+  await device.addPhoto(surveyId);
+  device.transport.refuseNextItem('validation_failed', {errors});
+
+  await device.sync();
+
+  expect(device.getSummary().failedItems).toMatchObject([{explanation: expectedExplanation}]);
+});
+
 test('keeps the data of a failed item and does not send it again by itself', async () => {
   const {device, caseId} = await createFailedSurveyEdit();
 
@@ -74,6 +100,31 @@ test('replaces a refused item with an edit that was made before the refusal arri
   await device.sync();
 
   expect(getServerSurvey().rooms.map(room => room.name)).toEqual(['Bedroom', 'Kitchen', 'Hall']);
+});
+
+describe.each([
+  {timing: 'after', firstRefusal: 'validation_failed', laterRefusals: []},
+  {timing: 'before', firstRefusal: 'internal_error', laterRefusals: ['validation_failed']},
+] as const)('an edit made after a pull and $timing the refusal of an item', scenario => {
+  async function replaceItemAfterPull() {
+    const {device, caseId, addLeadDevice, getServerCase} = await createTestBedWithDraft();
+    await (await addLeadDevice()).pushCaseEdit(caseId, {tenantName: 'Ben', tenantPhone: '0163'});
+    device.transport.refuseNextItem(scenario.firstRefusal);
+    await device.pushCaseEdit(caseId, {tenantName: 'Asha'});
+    scenario.laterRefusals.forEach(code => device.transport.refuseNextItem(code));
+    await device.pushCaseEdit(caseId, {tenantPhone: ''});
+    return getServerCase(caseId);
+  }
+
+  test('can undo the pulled change', async () => {
+    expect(await replaceItemAfterPull()).toMatchObject({tenantName: 'Asha', tenantPhone: ''});
+  });
+
+  test('audits the pulled value that the refused item overwrites', async () => {
+    expect((await replaceItemAfterPull()).auditEvents).toMatchObject([
+      {changes: [{label: 'Tenant name', before: 'Ben', after: 'Asha'}]},
+    ]);
+  });
 });
 
 test('returns to the server copy when a failed item is discarded', async () => {

@@ -1,4 +1,5 @@
 import {setReasons} from '../../support/builders';
+import {PUSH} from '../../support/fakeTransport';
 import {createTestBed, createTestBedWithDraft} from '../../support/testBed';
 
 const UPRN = '100023336956';
@@ -92,20 +93,77 @@ describe('after the server is restored from an older backup', () => {
     expect(getServerSurvey().status).toBe('sealed');
   });
 
-  test('a device without a lost seal’s photos reports a break until they are sent', async () => {
+  test('a lost seal that is refused with 422 becomes a draft with the sealed content', async () => {
+    const {device, surveyId, getServerSurvey, restoreBackup} = await createBackedUpDraft();
+    await device.session.surveys.editSurvey(surveyId, setReasons('Sealed'));
+    await device.sealSurvey(surveyId);
+    restoreBackup();
+    device.transport.refuseNextRequest(PUSH, 'validation_failed');
+
+    await device.sync();
+
+    expect(getServerSurvey()).toMatchObject({status: 'draft', conclusion: {reasons: 'Sealed'}});
+  });
+});
+
+describe('a device that holds a lost seal without its photos', () => {
+  async function createLostSealWithPhoto() {
     const {device, server, surveyId, addLeadDevice, restoreBackup} = await createBackedUpDraft();
     await device.addPhoto(surveyId);
     await device.sealSurvey(surveyId);
     const leadDevice = await addLeadDevice();
     restoreBackup();
     server.clock.advanceTime(1000);
-
     await leadDevice.sync();
-    const resultWithoutPhotos = await leadDevice.session.chain.verifyOnDevice(UPRN);
+    return {device, leadDevice};
+  }
+
+  test('reports a break', async () => {
+    const {leadDevice} = await createLostSealWithPhoto();
+
+    const {firstBreak} = await leadDevice.session.chain.verifyOnDevice(UPRN);
+
+    expect(firstBreak).toMatchObject({version: 1, reason: 'entryMissing'});
+  });
+
+  test('reports an intact chain once another device has sent the photos', async () => {
+    const {device, leadDevice} = await createLostSealWithPhoto();
+
     await device.sync();
     await leadDevice.sync();
 
-    expect(resultWithoutPhotos.firstBreak).toMatchObject({version: 1, reason: 'entryMissing'});
     expect((await leadDevice.session.chain.verifyOnDevice(UPRN)).isIntact).toBe(true);
+  });
+});
+
+describe('when another device seals the backup’s older draft before a lost seal is returned', () => {
+  async function createReplacedSeal() {
+    const {device, caseId, surveyId, addLeadDevice, restoreBackup} = await createBackedUpDraft();
+    const photo = await device.addPhoto(surveyId);
+    await device.session.surveys.editSurvey(surveyId, setReasons('Sealed first'));
+    await device.sealSurvey(surveyId);
+    restoreBackup();
+    const leadDevice = await addLeadDevice();
+    await leadDevice.session.surveys.editSurvey(surveyId, setReasons('Sealed second'));
+    await leadDevice.sealSurvey(surveyId);
+    await device.sync();
+    return {device, caseId, photo};
+  }
+
+  test('the content of the lost seal is kept in a correction', async () => {
+    const {device, caseId, photo} = await createReplacedSeal();
+
+    expect((await device.getCase(caseId)).surveys[1]).toMatchObject({
+      status: 'draft',
+      record: {conclusion: {reasons: 'Sealed first'}, photos: [photo]},
+    });
+  });
+
+  test('the device that holds the lost seal reports a break', async () => {
+    const {device} = await createReplacedSeal();
+
+    const {firstBreak} = await device.session.chain.verifyOnDevice(UPRN);
+
+    expect(firstBreak).toMatchObject({version: 1, reason: 'trustedEntryMismatch'});
   });
 });

@@ -1,3 +1,4 @@
+import {extractSurveyRecord} from '../merge/extractRecord';
 import {SEAL_FORMAT_VERSION} from './types';
 import type {ChainEntry, SealedDocument} from './types';
 
@@ -30,4 +31,14 @@ export function parseSealedDocument(canonicalJson: string): SealedDocument {
     );
   }
   return document;
+}
+
+/** Returns whether `canonicalJson` parses to a document whose survey has every field. */
+export function isSealedDocument(canonicalJson: string): boolean {
+  try {
+    const survey = extractSurveyRecord(parseSealedDocument(canonicalJson).survey);
+    return Object.values(survey).every(value => value !== undefined);
+  } catch {
+    return false;
+  }
 }
