@@ -1,9 +1,11 @@
 import {queryRow, type Database} from './database';
 
-// auto_vacuum takes effect only if it is set before the first write.
+const MAX_IDLE_WAL_BYTES = 8 * 1024 * 1024;
+
 const PRAGMAS = [
-  'PRAGMA auto_vacuum = INCREMENTAL',
   'PRAGMA journal_mode = WAL',
+  // SQLCipher overwrites deleted pages, so an eviction grows the log by as much as it frees.
+  `PRAGMA journal_size_limit = ${MAX_IDLE_WAL_BYTES}`,
   'PRAGMA synchronous = FULL',
   'PRAGMA foreign_keys = ON',
 ];
@@ -94,19 +96,20 @@ const INITIAL_SCHEMA = [
 /** Append only: `PRAGMA user_version` holds the number of migrations that a database has had. */
 const MIGRATIONS: readonly (readonly string[])[] = [INITIAL_SCHEMA];
 
+/** An up-to-date database is not written to, so it also opens when the disk is full. */
 export async function migrateDatabase(database: Database): Promise<void> {
-  for (const pragma of PRAGMAS) {
+  const {version} = await database.runExclusive(sql =>
+    queryRow<{version: number}>(sql, 'SELECT user_version AS version FROM pragma_user_version'),
+  );
+  if (version > MIGRATIONS.length) {
+    throw new Error(`user_version must be at most ${MIGRATIONS.length}, received ${version}`);
+  }
+  // Setting auto_vacuum is a write, and takes effect only as the first one.
+  const pragmas = version === 0 ? ['PRAGMA auto_vacuum = INCREMENTAL', ...PRAGMAS] : PRAGMAS;
+  for (const pragma of pragmas) {
     await database.runExclusive(sql => sql.query(pragma));
   }
   await database.runTransaction(async sql => {
-    const {version} = await queryRow<{version: number}>(
-      sql,
-      'SELECT user_version AS version FROM pragma_user_version',
-    );
-    if (version > MIGRATIONS.length) {
-      throw new Error(`user_version must be at most ${MIGRATIONS.length}, received ${version}`);
-    }
-    // An up-to-date database is not written to, so it also opens when the disk is full.
     for (const [index, statements] of MIGRATIONS.slice(version).entries()) {
       for (const statement of statements) {
         await sql.query(statement);

@@ -101,11 +101,18 @@ describe('when the database exists and the keychain has no key', () => {
 
 test('opens the queued work when the disk is full', async () => {
   const {device} = await createKilledDeviceWithQueue();
-  device.disk.failingStatementPattern = /^(INSERT|REPLACE|UPDATE|PRAGMA user_version)/;
+  device.disk.failingStatementPattern =
+    /^(INSERT|REPLACE|UPDATE|PRAGMA (user_version|auto_vacuum))/;
 
   await device.manager.restoreSession();
 
   expect(device.getSummary().recordCount).toBe(1);
+});
+
+test('creates a database that can return freed pages to the disk', async () => {
+  const {device} = await createTestBed();
+
+  expect(device.disk.execute('PRAGMA auto_vacuum')).toEqual([{auto_vacuum: 2}]);
 });
 
 test('a wrong key offers recovery', async () => {
