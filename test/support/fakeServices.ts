@@ -119,13 +119,15 @@ function createFakePhotoFiles(): FakePhotoFiles {
   return photoFiles;
 }
 
-function createFakeDiagnostics(): Diagnostics & {errors: unknown[]} {
+function createFakeDiagnostics(): Diagnostics & {errors: unknown[]; endedSpanNames: string[]} {
   const errors: unknown[] = [];
+  const endedSpanNames: string[] = [];
   return {
     errors,
+    endedSpanNames,
     setUserId() {},
     reportError: error => errors.push(error),
-    startSpan: () => () => {},
+    startSpan: name => () => endedSpanNames.push(name),
   };
 }
 

@@ -14,6 +14,15 @@ export interface CapturedPhoto {
   gps: PhotoGpsFields;
 }
 
+function assertPhotoSize(byteCount: number): void {
+  if (byteCount > LIMITS.photoBytes) {
+    throw new ActionError(
+      'photoTooLarge',
+      `This photo is ${formatByteCount(byteCount)}. A photo can be up to ${formatByteCount(LIMITS.photoBytes)}.`,
+    );
+  }
+}
+
 /**
  * Stores a photo's bytes and thumbnail in the transaction in which `attachPhoto` refers to it, and
  * then deletes the temporary file. After a failure the file remains, so that the user can retry.
@@ -23,35 +32,35 @@ export async function saveCapturedPhoto<Owner extends {caseId: string}>(
   {file, takenAt, gps}: CapturedPhoto,
   attachPhoto: (transaction: Transaction, photo: Photo) => Promise<Owner>,
 ): Promise<Owner> {
-  const {bytes, sha256, thumbnailBytes} = await services.photoFiles.readPhoto(file);
-  if (bytes.length > LIMITS.photoBytes) {
-    throw new ActionError(
-      'photoTooLarge',
-      `This photo is ${formatByteCount(bytes.length)}. A photo can be up to ${formatByteCount(LIMITS.photoBytes)}.`,
-    );
-  }
-  const photo: Photo = {
-    id: store.createId(),
-    sha256,
-    contentType: file.contentType,
-    byteCount: bytes.length,
-    takenAt,
-    ...gps,
-    caption: '',
-    markup: [],
-  };
+  const endSpan = services.diagnostics.startSpan('savePhoto');
+  try {
+    const {bytes, sha256, thumbnailBytes} = await services.photoFiles.readPhoto(file);
+    assertPhotoSize(bytes.length);
+    const photo: Photo = {
+      id: store.createId(),
+      sha256,
+      contentType: file.contentType,
+      byteCount: bytes.length,
+      takenAt,
+      ...gps,
+      caption: '',
+      markup: [],
+    };
 
-  const savedOwner = await store.write('local', async transaction => {
-    const owner = await attachPhoto(transaction, photo);
-    const storedPhoto = {id: photo.id, caseId: owner.caseId, state: 'unsent'} as const;
-    await savePhotoBytes(transaction, storedPhoto, 'original', bytes);
-    await savePhotoBytes(transaction, storedPhoto, 'thumbnail', thumbnailBytes);
-    await refreshCase(transaction, owner.caseId);
-    return owner;
-  });
-  // The photo is saved by now. A file that cannot be deleted is removed at the next launch.
-  await services.photoFiles
-    .deletePhoto(file)
-    .catch(error => services.diagnostics.reportError(error));
-  return savedOwner;
+    const savedOwner = await store.write('local', async transaction => {
+      const owner = await attachPhoto(transaction, photo);
+      const storedPhoto = {id: photo.id, caseId: owner.caseId, state: 'unsent'} as const;
+      await savePhotoBytes(transaction, storedPhoto, 'original', bytes);
+      await savePhotoBytes(transaction, storedPhoto, 'thumbnail', thumbnailBytes);
+      await refreshCase(transaction, owner.caseId);
+      return owner;
+    });
+    // The photo is saved by now. A file that cannot be deleted is removed at the next launch.
+    await services.photoFiles
+      .deletePhoto(file)
+      .catch(error => services.diagnostics.reportError(error));
+    return savedOwner;
+  } finally {
+    endSpan();
+  }
 }

@@ -1,6 +1,6 @@
 import {LIMITS, removeRoom, removeUnreferencedPhotos} from '@dewmark/domain';
 import {buildJpegBytes} from '../../support/builders';
-import {createTestBedWithDraft} from '../../support/testBed';
+import {createTestBed, createTestBedWithDraft} from '../../support/testBed';
 import {requireValue, type TestDevice} from '../../support/testDevice';
 
 const BYTES = new Uint8Array([1, 2, 3]);
@@ -28,6 +28,14 @@ test('deletes the temporary file once a photo is saved', async () => {
   await device.addPhoto(surveyId);
 
   expect(device.photoFiles.files.size).toBe(0);
+});
+
+test('reports the duration of a photo save to diagnostics', async () => {
+  const {device, surveyId} = await createTestBedWithDraft();
+
+  await device.addPhoto(surveyId);
+
+  expect(device.diagnostics.endedSpanNames).toContain('savePhoto');
 });
 
 test('leaves no reference and no temporary file when the process is killed before the insert', async () => {
@@ -150,6 +158,24 @@ test('evicts the oldest sealed originals when space is short, and never an unsea
   await device.sync();
 
   expect(listOriginalIds(device)).toEqual([newestSealedPhoto.id, uploadedPhoto.id, unsentPhoto.id]);
+});
+
+test('of 200 surveys on a full device, keeps the originals of only the 20 unsent ones', async () => {
+  const {device} = await createTestBed();
+  const unsentPhotoIds: string[] = [];
+  device.photoFiles.freeByteCount = 0;
+  for (let uprn = 1; uprn <= 180; uprn += 1) {
+    await device.createSealedSurvey(await device.createCase({uprn: `${uprn}`}), {photoCount: 1});
+  }
+  for (let uprn = 181; uprn <= 200; uprn += 1) {
+    const surveyId = await device.createDraft(await device.createCase({uprn: `${uprn}`}));
+    unsentPhotoIds.push((await device.addPhoto(surveyId)).id);
+  }
+  device.transport.isConnected = false;
+
+  await device.sync();
+
+  expect(listOriginalIds(device)).toEqual(unsentPhotoIds);
 });
 
 describe('a photo from another device', () => {

@@ -135,3 +135,9 @@ test('stops every timer when the session closes during a request', async () => {
 
   expect(jest.getTimerCount()).toBe(0);
 });
+
+test('reports the duration of a run to diagnostics', async () => {
+  const {device} = await createTestBed();
+
+  expect(device.diagnostics.endedSpanNames).toContain('sync');
+});
