@@ -52,11 +52,13 @@ CREATE TABLE cases (
   FOREIGN KEY (org_id, assignee_id) REFERENCES users,
   CHECK (num_nulls(lat, lng, pin_source) IN (0, 3))
 );
+-- As for properties, every index has a predicate that keeps lookups by other columns off it. A
+-- comparison implies IS NOT NULL; a query that sorts has to state `revision > 0`.
 CREATE UNIQUE INDEX ON cases (org_id, external_ref) WHERE external_ref IS NOT NULL;
-CREATE INDEX ON cases (org_id, uprn);
-CREATE INDEX ON cases (org_id, revision, id);
-CREATE INDEX ON cases (org_id, reported_at, id);
-CREATE INDEX ON cases (org_id, assignee_id);
+CREATE INDEX ON cases (org_id, uprn) WHERE uprn IS NOT NULL;
+CREATE INDEX ON cases (org_id, revision, id) WHERE revision > 0;
+CREATE INDEX ON cases (org_id, reported_at, id) WHERE revision > 0;
+CREATE INDEX ON cases (org_id, assignee_id) WHERE assignee_id IS NOT NULL;
 CREATE INDEX ON cases (org_id, next_due_at, id) WHERE next_due_at IS NOT NULL;
 
 -- Everyone to whom a case is or has been assigned.

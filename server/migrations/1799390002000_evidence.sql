@@ -48,9 +48,10 @@ CREATE TABLE seals (
   signature text NOT NULL,
   key_id text NOT NULL,
   PRIMARY KEY (org_id, survey_id),
-  UNIQUE (org_id, uprn, chain_index),
   FOREIGN KEY (org_id, case_id) REFERENCES cases
 );
+-- The predicate is always true. It keeps lookups by survey_id on the primary key.
+CREATE UNIQUE INDEX ON seals (org_id, uprn, chain_index) WHERE uprn IS NOT NULL;
 
 -- Seals that a restore from backup lost and a device returned. `signature` covers the replacement.
 CREATE TABLE lost_seals (

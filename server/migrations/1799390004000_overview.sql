@@ -5,10 +5,12 @@ ALTER TABLE cases
   ADD COLUMN work_target_at timestamptz;
 
 -- Sort orders of the case table. A view that can be a small share of the cases has a partial index.
-CREATE INDEX ON cases (org_id, address, id);
+CREATE INDEX ON cases (org_id, address, id) WHERE revision > 0;
 CREATE INDEX ON cases (org_id, reported_at, id) WHERE status <> 'closed';
-CREATE INDEX ON cases (org_id, status, (NOT emergency), coalesce(next_due_at, 'infinity'), id);
-CREATE INDEX ON cases (org_id, (NOT emergency), coalesce(next_due_at, 'infinity'), id);
+CREATE INDEX ON cases (org_id, status, (NOT emergency), coalesce(next_due_at, 'infinity'), id)
+  WHERE revision > 0;
+CREATE INDEX ON cases (org_id, (NOT emergency), coalesce(next_due_at, 'infinity'), id)
+  WHERE revision > 0;
 CREATE INDEX ON cases (org_id, (NOT emergency), coalesce(next_due_at, 'infinity'), id)
   WHERE status <> 'closed';
 CREATE INDEX ON cases (org_id, (NOT emergency), coalesce(next_due_at, 'infinity'), id)

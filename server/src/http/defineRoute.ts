@@ -26,6 +26,8 @@ export interface ResponseDefinition {
   statuses: Record<number, string>;
   /** A JSON body. It types the handler's result and is not checked at run time. */
   schema?: z.ZodType;
+  /** Gzips the JSON body for clients that accept it. Worthwhile for large pages on slow links. */
+  isCompressed?: boolean;
   /** The possible types of a binary body. */
   contentTypes?: readonly string[];
 }

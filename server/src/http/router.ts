@@ -1,4 +1,6 @@
 import {pipeline} from 'node:stream/promises';
+import {promisify} from 'node:util';
+import {gzip} from 'node:zlib';
 import {type Request, type Response, Router} from 'express';
 import type {Context} from '../dependencies';
 import {API_KEY_PREFIX, authoriseApiKey} from '../modules/apiKeys/service';
@@ -50,6 +52,11 @@ async function sendBinaryContent(
   });
 }
 
+async function sendGzippedJson(response: Response, result: unknown): Promise<void> {
+  const bytes = await promisify(gzip)(JSON.stringify(result));
+  response.type('json').set('Content-Encoding', 'gzip').vary('Accept-Encoding').send(bytes);
+}
+
 async function sendResult(
   definition: ResponseDefinition,
   response: Response,
@@ -57,6 +64,8 @@ async function sendResult(
 ): Promise<void> {
   if (Buffer.isBuffer(result)) {
     response.type('json').send(result);
+  } else if (definition.isCompressed && response.req.acceptsEncodings('gzip')) {
+    await sendGzippedJson(response, result);
   } else if (definition.schema) {
     response.json(result);
   } else if (definition.contentTypes) {

@@ -1,4 +1,4 @@
-import {parseCronItems, run, type Runner} from 'graphile-worker';
+import {parseCronItems, run} from 'graphile-worker';
 import type {Context} from '../dependencies';
 import {createWorkerLogger} from '../logger';
 import {SESSION_PRUNE_SCHEDULE} from '../modules/auth/pruneSessions';
@@ -8,17 +8,36 @@ import {createTaskList} from './tasks';
 
 const CONCURRENT_JOB_COUNT = 2;
 
-export function startWorker(context: Context): Promise<Runner> {
-  return run({
+/** Every seal adds one short job that waits on storage, so these are fetched and run in batches. */
+const SIGNED_COPY_PRESET: GraphileConfig.Preset = {
+  worker: {
+    concurrentJobs: 10,
+    localQueue: {size: 100, refetchDelay: {durationMs: 100, threshold: 50}},
+    completeJobBatchDelay: 20,
+  },
+};
+
+export async function startWorker(context: Context): Promise<{stop(): Promise<unknown>}> {
+  const {storeSignedCopy, ...otherTasks} = createTaskList(context);
+  const options = {
     pgPool: context.pool,
-    taskList: createTaskList(context),
-    parsedCronItems: parseCronItems([
-      CHAIN_CHECK_SCHEDULE,
-      SESSION_PRUNE_SCHEDULE,
-      WEBHOOK_SCHEDULE,
-    ]),
-    concurrency: CONCURRENT_JOB_COUNT,
     noHandleSignals: true,
     logger: createWorkerLogger(context.logger),
-  });
+  };
+  const schedules = [CHAIN_CHECK_SCHEDULE, SESSION_PRUNE_SCHEDULE, WEBHOOK_SCHEDULE];
+  const runners = [
+    await run({
+      ...options,
+      taskList: otherTasks,
+      parsedCronItems: parseCronItems(schedules),
+      concurrency: CONCURRENT_JOB_COUNT,
+    }),
+    await run({
+      ...options,
+      taskList: {storeSignedCopy},
+      parsedCronItems: [],
+      preset: SIGNED_COPY_PRESET,
+    }),
+  ];
+  return {stop: () => Promise.all(runners.map(runner => runner.stop()))};
 }

@@ -4,7 +4,6 @@ import {describe, expect, test} from 'vitest';
 import {computeSha256} from '../../src/crypto/hash';
 import type {Database} from '../../src/db/connection';
 import type {CaseFeedPage, SurveyFeedPage} from '../../src/modules/feeds/schemas';
-import {buildSealInsert} from '../../src/modules/seals/queries';
 import {rotateEpochs} from '../../src/modules/sync/queries';
 import {buildFinalisedSurvey, buildRoom} from '../support/builders';
 import {type Client, requireSuccess} from '../support/client';
@@ -29,16 +28,19 @@ async function insertDamagedSeal(
 ) {
   const surveyId = randomUUID();
   const link = {chainIndex: 1, prevSealHash: null, sealHash: '', signature: '', keyId: ''};
-  await buildSealInsert(database, {
-    ...link,
-    orgId,
-    caseId,
-    surveyId,
-    uprn: surveyId,
-    version: 1,
-    sealedAt: NOW,
-    encryptedCanonicalJson: Buffer.alloc(byteCount),
-  }).execute();
+  await database
+    .insertInto('seals')
+    .values({
+      ...link,
+      orgId,
+      caseId,
+      surveyId,
+      uprn: surveyId,
+      version: 1,
+      sealedAt: NOW,
+      encryptedCanonicalJson: Buffer.alloc(byteCount),
+    })
+    .execute();
   return surveyId;
 }
 

@@ -51,6 +51,20 @@ test('returns only the cases that changed after the cursor', async () => {
   expect(await lead.pull(cursor)).toMatchObject({cases: [{id: caseId}], isReset: false});
 });
 
+test.each([
+  ['gzip', 'gzip'],
+  ['identity', null],
+])('answers Accept-Encoding %s with Content-Encoding %s', async (accepted, expectedEncoding) => {
+  const {surveyor, caseId} = await createAssignedCase(server);
+
+  const response = await surveyor.send('get', '/sync/pull', {
+    headers: {'Accept-Encoding': accepted},
+  });
+
+  expect(response.headers.get('Content-Encoding')).toBe(expectedEncoding);
+  expect(response.body).toMatchObject({cases: [{id: caseId}]});
+});
+
 test('pages through every case once', async () => {
   const {lead} = await createTestOrganisation(server);
   await Promise.all(['1', '2', '3'].map(uprn => lead.createCase({uprn})));

@@ -1,6 +1,7 @@
 import type {Insertable} from 'kysely';
 import type {Database} from '../../db/connection';
 import {isAnyOf} from '../../db/expressions';
+import {type Placeholders, prepareQuery} from '../../db/preparedQuery';
 import type {Tables} from '../../db/tables';
 import {USER_COLUMNS} from '../users/queries';
 
@@ -26,22 +27,33 @@ function buildSessionUserQuery(database: Database) {
     .where('isRevoked', '=', false);
 }
 
-export function findToken(
+function prepareTokenQuery(column: TokenColumn) {
+  return prepareQuery((database, token: Placeholders<{hash: string; issuedAfter: string}>) =>
+    buildSessionUserQuery(database)
+      .innerJoin('sessionTokens', join =>
+        join
+          .onRef('sessionTokens.orgId', '=', 'sessions.orgId')
+          .onRef('sessionId', '=', 'sessions.id'),
+      )
+      .select('generation')
+      .where(column, '=', token.hash)
+      .where('issuedAt', '>', token.issuedAfter),
+  );
+}
+
+const tokenQueries = {
+  accessTokenHash: prepareTokenQuery('accessTokenHash'),
+  refreshTokenHash: prepareTokenQuery('refreshTokenHash'),
+};
+
+export async function findToken(
   database: Database,
   column: TokenColumn,
-  tokenHash: string,
+  hash: string,
   issuedAfter: string,
 ) {
-  return buildSessionUserQuery(database)
-    .innerJoin('sessionTokens', join =>
-      join
-        .onRef('sessionTokens.orgId', '=', 'sessions.orgId')
-        .onRef('sessionId', '=', 'sessions.id'),
-    )
-    .select('generation')
-    .where(column, '=', tokenHash)
-    .where('issuedAt', '>', issuedAfter)
-    .executeTakeFirst();
+  const [row] = await tokenQueries[column].execute(database, {hash, issuedAfter});
+  return row;
 }
 
 export function findCookieSession(database: Database, cookieHash: string, createdAfter: string) {

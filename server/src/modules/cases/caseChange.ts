@@ -1,6 +1,6 @@
 import type {ClockDefaults} from '@dewmark/domain';
 import type {Signer} from '../../crypto/signer';
-import type {WriteBatch} from '../../db/writeBatch';
+import type {PipelinedTransaction} from '../../db/pipelinedTransaction';
 import type {CaseReader} from './loadCases';
 import type {Case} from './schemas';
 
@@ -9,8 +9,8 @@ export interface CaseChange extends CaseReader {
   /** The organisation's current defaults, which apply to a new case only. */
   clockDefaults: ClockDefaults;
   signer: Signer;
-  /** Further writes and jobs that commit with the case. */
-  batch: WriteBatch;
+  /** Adds a statement that commits with the case. */
+  addWrite: PipelinedTransaction['addWrite'];
 }
 
 /** Returns the input of the domain's clock and event rules. */

@@ -1,16 +1,15 @@
 import {computeCaseState, isDeepEqual, preserveCompletedMilestones} from '@dewmark/domain';
-import {isUniqueViolation} from '../../db/connection';
-import {createWriteBatch} from '../../db/writeBatch';
+import {isDeadlock, isUniqueViolation} from '../../db/connection';
+import {runPipelinedTransaction} from '../../db/pipelinedTransaction';
 import type {Context} from '../../dependencies';
 import type {Principal} from '../auth/principal';
-import {countSealedSurveys} from '../surveys/surveyList';
 import {enqueueEvents} from '../webhooks/enqueueEvents';
 import {listChangeEvents, removeStaleEvents} from '../webhooks/listChangeEvents';
 import {buildClockInput, type CaseChange} from './caseChange';
-import {loadCases} from './loadCases';
-import {incrementRevision, lockProperties} from './queries';
+import {commitCase} from './commitCase';
+import {convertToCase} from './loadCases';
+import {lockCase} from './queries';
 import type {Case} from './schemas';
-import {addCaseWrites} from './writeQueries';
 
 const MAX_ATTEMPT_COUNT = 5;
 
@@ -43,19 +42,6 @@ function recomputeState(change: CaseChange, caseCopy: Case): Case {
   };
 }
 
-async function saveCase(change: CaseChange, before: Case | undefined, after: Case): Promise<Case> {
-  addCaseWrites(change, before, after);
-  await change.batch.execute();
-
-  // Every case at a property carries its chain, so a seal revises them all.
-  const hasNewSeal = countSealedSurveys(after.surveys) > countSealedSurveys(before?.surveys ?? []);
-  const column = hasNewSeal ? 'uprn' : 'id';
-  return {
-    ...after,
-    revision: await incrementRevision(change.database, after.orgId, column, after[column]),
-  };
-}
-
 async function attemptChange(
   context: Context,
   principal: Principal,
@@ -63,11 +49,10 @@ async function attemptChange(
 ): Promise<Case> {
   const cipher = await context.keyring.getCipher(principal.orgId);
 
-  return context.database.transaction().execute(async database => {
-    const {lockedUprns, hasWebhookEndpoint, ...clockSettings} = await lockProperties(
+  return runPipelinedTransaction(context.pool, async ({database, addWrite, commit}) => {
+    const {caseRow, lockedUprns, hasWebhookEndpoint, ...clockSettings} = await lockCase(
       database,
-      principal.orgId,
-      caseId,
+      {orgId: principal.orgId, caseId},
       uprns,
     );
     const change: CaseChange = {
@@ -77,16 +62,16 @@ async function attemptChange(
       cipher,
       signer: context.signer,
       now: context.getCurrentTime(),
-      batch: createWriteBatch(database),
+      addWrite,
     };
-    const [storedCase] = await loadCases(change, [caseId]);
+    const storedCase = caseRow && convertToCase(change, caseRow);
     if (storedCase && !lockedUprns.includes(storedCase.uprn)) {
       throw new StaleLockError(`The uprn of case ${caseId} changed before it was locked`);
     }
 
     const changedCase = recomputeState(change, await apply(change, storedCase));
     if (isDeepEqual(storedCase, changedCase)) {
-      await change.batch.execute();
+      await commit();
       return changedCase;
     }
     if (hasWebhookEndpoint) {
@@ -94,7 +79,7 @@ async function attemptChange(
       const sentEvents = isImport ? removeStaleEvents(events, change.now) : events;
       await enqueueEvents(database, principal.orgId, sentEvents, change.now);
     }
-    return saveCase(change, storedCase, {...changedCase, updatedAt: change.now});
+    return commitCase(change, storedCase, {...changedCase, updatedAt: change.now}, commit);
   });
 }
 
@@ -112,9 +97,10 @@ export async function changeCase(
     try {
       return await attemptChange(context, principal, request);
     } catch (error) {
-      // A unique violation is a race with another property for an id or externalRef. The next
+      // Both database errors mean a race with another property for an id or externalRef. The next
       // attempt sees the winner's row and reports the conflict properly.
-      const isRace = error instanceof StaleLockError || isUniqueViolation(error);
+      const isRace =
+        error instanceof StaleLockError || isUniqueViolation(error) || isDeadlock(error);
       if (!isRace || attemptCount === MAX_ATTEMPT_COUNT) {
         throw error;
       }

@@ -6,7 +6,7 @@ import {
   listWorkItems,
   type ReviewState,
 } from '@dewmark/domain';
-import type {GeneratedAlways, Insertable} from 'kysely';
+import type {GeneratedAlways} from 'kysely';
 import type {Case} from './schemas';
 
 /** The columns of `cases` that exist only so that lists can filter and sort. */
@@ -20,7 +20,7 @@ export interface DerivedColumns {
   searchVector: GeneratedAlways<string>;
 }
 
-export function computeDerivedColumns(caseCopy: Case): Insertable<DerivedColumns> {
+export function computeDerivedColumns(caseCopy: Case): Omit<DerivedColumns, 'searchVector'> {
   const workItems = listWorkItems({caseRecord: caseCopy, events: caseCopy.events}).filter(
     isWorkOutstanding,
   );

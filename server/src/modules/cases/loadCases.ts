@@ -11,7 +11,7 @@ import {convertToChainEntry, parseSealedSurvey} from '../seals/entries';
 import type {Survey} from '../surveys/schemas';
 import {sortSurveys} from '../surveys/surveyList';
 import {canReadCase} from './access';
-import {type CaseSummaryRow, selectWholeCases} from './queries';
+import {type CaseSummaryRow, selectWholeCases, type WholeCaseRow} from './queries';
 import type {Case, CaseSummary} from './schemas';
 
 export type Household = Pick<
@@ -67,34 +67,40 @@ export function convertToCaseSummary(reader: CaseReader, row: CaseSummaryRow): C
   };
 }
 
+export function convertToCase(
+  reader: CaseReader,
+  {events, auditEvents, drafts, seals, ...row}: WholeCaseRow,
+): Case {
+  const {principal, cipher} = reader;
+
+  function decryptChildren<Child>(table: keyof Tables, children: typeof events): Child[] {
+    return children.map(({id, encryptedContent}) =>
+      decryptJson(
+        cipher,
+        Buffer.from(encryptedContent, 'base64'),
+        buildRowLocation(table, row.id, id),
+      ),
+    );
+  }
+
+  const chain = seals.map(seal =>
+    convertToChainEntry(cipher, seal, seal.caseId === row.id || canReadCase(principal, seal)),
+  );
+  const sealedSurveys = chain
+    .filter(entry => entry.caseId === row.id)
+    .flatMap(entry => parseSealedSurvey(entry) ?? []);
+  return {
+    ...convertToCaseSummary(reader, row),
+    events: decryptChildren<CaseEvent>('caseEvents', events),
+    auditEvents: decryptChildren<AuditEvent>('auditEvents', auditEvents),
+    surveys: sortSurveys([...sealedSurveys, ...decryptChildren<Survey>('surveyDrafts', drafts)]),
+    chain,
+  };
+}
+
 /** Loads whole cases, in no particular order. The caller checks that the principal may read them. */
 export async function loadCases(reader: CaseReader, caseIds: string[]): Promise<Case[]> {
-  const {database, principal, cipher} = reader;
+  const {database, principal} = reader;
   const rows = caseIds.length > 0 ? await selectWholeCases(database, principal.orgId, caseIds) : [];
-
-  return rows.map(({events, auditEvents, drafts, seals, ...row}) => {
-    function decryptChildren<Child>(table: keyof Tables, children: typeof events): Child[] {
-      return children.map(({id, encryptedContent}) =>
-        decryptJson(
-          cipher,
-          Buffer.from(encryptedContent, 'base64'),
-          buildRowLocation(table, row.id, id),
-        ),
-      );
-    }
-
-    const chain = seals.map(seal =>
-      convertToChainEntry(cipher, seal, seal.caseId === row.id || canReadCase(principal, seal)),
-    );
-    const sealedSurveys = chain
-      .filter(entry => entry.caseId === row.id)
-      .flatMap(entry => parseSealedSurvey(entry) ?? []);
-    return {
-      ...convertToCaseSummary(reader, row),
-      events: decryptChildren<CaseEvent>('caseEvents', events),
-      auditEvents: decryptChildren<AuditEvent>('auditEvents', auditEvents),
-      surveys: sortSurveys([...sealedSurveys, ...decryptChildren<Survey>('surveyDrafts', drafts)]),
-      chain,
-    };
-  });
+  return rows.map(row => convertToCase(reader, row));
 }

@@ -1,7 +1,6 @@
 import {DAY_MS} from '@dewmark/domain';
 import type {CronItem} from 'graphile-worker';
 import {z} from 'zod';
-import {createWriteBatch} from '../../db/writeBatch';
 import type {Context} from '../../dependencies';
 import {idSchema} from '../../http/schemas';
 import {scheduleJob} from '../../jobs/scheduleJob';
@@ -31,12 +30,11 @@ export type ChainBatch = z.output<typeof chainBatchSchema>;
 type ChainTotals = ChainBatch['totals'];
 
 export async function startChainChecks({database}: Context): Promise<void> {
-  const batch = createWriteBatch(database);
   const totals = {intactCount: 0, failureCount: 0, failures: []};
   for (const {id: orgId} of await selectOrganisationIds(database)) {
-    batch.addJob({name: 'checkChainBatch', payload: {orgId, lastUprn: '', totals}});
+    const payload = {orgId, lastUprn: '', totals};
+    await scheduleJob(database, {name: 'checkChainBatch', payload}, 0);
   }
-  await batch.execute();
 }
 
 function addFailure(totals: ChainTotals, failure: ChainCheck['failures'][number]): ChainTotals {

@@ -1,23 +1,29 @@
+import {sql} from 'kysely';
 import type {Database} from '../../db/connection';
-import {isAnyOf} from '../../db/expressions';
+import {type Placeholders, prepareQuery} from '../../db/preparedQuery';
 import type {Tables} from '../../db/tables';
 
 export type PhotoRow = Tables['photos'];
+
+/** The lateral join probes the primary key for each id; `= ANY` would scan a new table. */
+const photosQuery = prepareQuery(
+  (database, {orgId, photoIds}: Placeholders<{orgId: string; photoIds: string[]}>) =>
+    database
+      .selectFrom(sql`unnest(${photoIds}::uuid[])`.as('photoId'))
+      .crossJoinLateral(
+        sql<PhotoRow>`(SELECT * FROM photos WHERE org_id = ${orgId} AND id = photo_id LIMIT 1)`.as(
+          'photo',
+        ),
+      )
+      .selectAll('photo'),
+);
 
 export async function selectPhotos(
   database: Database,
   orgId: string,
   photoIds: string[],
 ): Promise<PhotoRow[]> {
-  if (photoIds.length === 0) {
-    return [];
-  }
-  return database
-    .selectFrom('photos')
-    .selectAll()
-    .where('orgId', '=', orgId)
-    .where(isAnyOf('id', photoIds))
-    .execute();
+  return photoIds.length > 0 ? photosQuery.execute(database, {orgId, photoIds}) : [];
 }
 
 /** Returns the photo with the assignee of its case. */
@@ -34,16 +40,19 @@ export function findPhoto(database: Database, orgId: string, photoId: string) {
     .executeTakeFirst();
 }
 
+const photoInsert = prepareQuery((database, photo: Placeholders<PhotoRow>) =>
+  database
+    .insertInto('photos')
+    .values(photo)
+    .onConflict(conflict => conflict.doNothing())
+    .returningAll(),
+);
+
 /** Returns the row that has the id afterwards: `photo`, or one that was inserted first. */
 export async function insertPhoto(
   database: Database,
   photo: PhotoRow,
 ): Promise<PhotoRow | undefined> {
-  const insertedRow = await database
-    .insertInto('photos')
-    .values(photo)
-    .onConflict(conflict => conflict.doNothing())
-    .returningAll()
-    .executeTakeFirst();
+  const [insertedRow] = await photoInsert.execute(database, photo);
   return insertedRow ?? findPhoto(database, photo.orgId, photo.id);
 }

@@ -69,7 +69,7 @@ async function recordReplacement(
     return caseCopy;
   }
   const replacement = {orgId, uprn, sealHash, replacementSealHash};
-  change.batch.addWrite(
+  change.addWrite(
     buildLostSealInsert(change.database, {
       ...replacement,
       ...change.signer.signMessage(buildReplacementMessage(replacement)),

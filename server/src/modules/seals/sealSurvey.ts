@@ -12,6 +12,7 @@ import {
 import canonicalize from 'canonicalize';
 import {computeSha256} from '../../crypto/hash';
 import {ApiError} from '../../http/errors';
+import {buildJobInsert} from '../../jobs/scheduleJob';
 import {appendAuditEvent, auditFieldChanges} from '../audit/service';
 import type {CaseChange} from '../cases/caseChange';
 import type {Case} from '../cases/schemas';
@@ -79,10 +80,12 @@ export function appendSeal(
   };
 
   const encryptedCanonicalJson = change.cipher.encrypt(canonicalJson, buildSealLocation(survey.id));
-  change.batch.addWrite(
+  change.addWrite(
     buildSealInsert(change.database, {...entry, orgId, uprn, encryptedCanonicalJson}),
   );
-  change.batch.addJob({name: 'storeSignedCopy', payload: {orgId, uprn, entry}});
+  change.addWrite(
+    buildJobInsert(change.database, {name: 'storeSignedCopy', payload: {orgId, uprn, entry}}),
+  );
 
   const sealedCase = {
     ...putSurvey(caseCopy, buildSealedSurvey(document, entry)),

@@ -11,7 +11,7 @@ import type {Case} from '../cases/schemas';
 import {findSurvey} from '../surveys/surveyList';
 import {applyItem, type Push} from './applyItem';
 import {auditClockSkew} from './clockSkew';
-import {buildAcceptedItemsInsert, selectPushHistory} from './queries';
+import {buildAcceptedItemInsert, selectPushHistory} from './queries';
 import type {OutboxItem, PushRequest, PushResult} from './schemas';
 
 function assertBelongsToCase(item: OutboxItem, caseId: string, foreignSurveyIds: string[]): void {
@@ -75,8 +75,9 @@ async function applyPush(
     return caseCopy;
   }
 
-  const newItemIds = newItems.map(item => item.id);
-  change.batch.addWrite(buildAcceptedItemsInsert(database, orgId, caseId, newItemIds));
+  newItems.forEach(({id}) =>
+    change.addWrite(buildAcceptedItemInsert(database, {orgId, caseId, id})),
+  );
   if (isUnassigned) {
     caseCopy = appendAuditEvent(change, caseCopy, {
       action: 'formerAssigneePushed',

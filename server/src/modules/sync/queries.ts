@@ -1,36 +1,52 @@
 import {sql} from 'kysely';
 import type {Database} from '../../db/connection';
+import {type Placeholders, prepareQuery, requireFirstRow} from '../../db/preparedQuery';
+import type {Tables} from '../../db/tables';
 import type {SessionPrincipal} from '../auth/principal';
-import {buildEverAssignedQuery} from '../cases/queries';
+import {type CaseKey, SORT_INDEX_PREDICATE} from '../cases/queries';
 import type {PullPosition, PullQuery, PushRequest} from './schemas';
 
-/** Returns the items already accepted, and the entity ids that are surveys of other cases. */
-export function selectPushHistory(database: Database, orgId: string, {caseId, items}: PushRequest) {
-  const itemIds = items.map(item => item.id);
-  const entityIds = items.map(item => item.entityId);
-  const acceptedItemIds = sql<string[]>`ARRAY(
-    SELECT id FROM accepted_items
-    WHERE org_id = ${orgId} AND case_id = ${caseId} AND id = ANY(${itemIds})
-  )`;
-  const foreignSurveyIds = sql<string[]>`ARRAY(
-    SELECT id FROM survey_drafts
-    WHERE org_id = ${orgId} AND case_id <> ${caseId} AND id = ANY(${entityIds})
-    UNION ALL
-    SELECT survey_id FROM seals
-    WHERE org_id = ${orgId} AND case_id <> ${caseId} AND survey_id = ANY(${entityIds})
-  )`;
-  return database
-    .selectNoFrom([acceptedItemIds.as('acceptedItemIds'), foreignSurveyIds.as('foreignSurveyIds')])
-    .executeTakeFirstOrThrow();
-}
+/** A scalar subquery probes the primary key for each id; `= ANY` would scan a new table. */
+const pushHistoryQuery = prepareQuery(
+  (database, push: Placeholders<CaseKey & {itemIds: string[]; entityIds: string[]}>) => {
+    const {orgId, caseId, itemIds, entityIds} = push;
+    const acceptedItemIds = sql<string[]>`ARRAY(
+      SELECT item_id FROM unnest(${itemIds}::uuid[]) AS item_id
+      WHERE (
+        SELECT true FROM accepted_items WHERE org_id = ${orgId} AND case_id = ${caseId} AND id = item_id
+      )
+    )`;
+    const foreignSurveyIds = sql<string[]>`ARRAY(
+      SELECT entity_id FROM unnest(${entityIds}::uuid[]) AS entity_id
+      WHERE (SELECT case_id FROM survey_drafts WHERE org_id = ${orgId} AND id = entity_id) <> ${caseId}
+        OR (SELECT case_id FROM seals WHERE org_id = ${orgId} AND survey_id = entity_id) <> ${caseId}
+    )`;
+    return database.selectNoFrom([
+      acceptedItemIds.as('acceptedItemIds'),
+      foreignSurveyIds.as('foreignSurveyIds'),
+    ]);
+  },
+);
 
-export function buildAcceptedItemsInsert(
+/** Returns the items already accepted, and the entity ids that are surveys of other cases. */
+export async function selectPushHistory(
   database: Database,
   orgId: string,
-  caseId: string,
-  itemIds: string[],
+  {caseId, items}: PushRequest,
 ) {
-  return database.insertInto('acceptedItems').values(itemIds.map(id => ({orgId, caseId, id})));
+  const itemIds = items.map(item => item.id);
+  const entityIds = items.map(item => item.entityId);
+  return requireFirstRow(
+    await pushHistoryQuery.execute(database, {orgId, caseId, itemIds, entityIds}),
+  );
+}
+
+const acceptedItemInsert = prepareQuery((database, row: Placeholders<Tables['acceptedItems']>) =>
+  database.insertInto('acceptedItems').values(row),
+);
+
+export function buildAcceptedItemInsert(database: Database, row: Tables['acceptedItems']) {
+  return acceptedItemInsert.bind(database, row);
 }
 
 export function selectCaseCounter(database: Database, orgId: string) {
@@ -41,6 +57,7 @@ export function selectCaseCounter(database: Database, orgId: string) {
     .executeTakeFirstOrThrow();
 }
 
+/** Selects among the cases that are or have been assigned to `assigneeId`, or all when it is null. */
 export function selectChangedCases(
   database: Database,
   orgId: string,
@@ -48,8 +65,18 @@ export function selectChangedCases(
   after: PullPosition,
   limit: number,
 ) {
-  return buildEverAssignedQuery(database, orgId, assigneeId)
+  let query = database.selectFrom('cases').where('orgId', '=', orgId);
+  if (assigneeId !== null) {
+    const everAssignedIds = database
+      .selectFrom('caseAssignees')
+      .select('caseId')
+      .where('orgId', '=', orgId)
+      .where('userId', '=', assigneeId);
+    query = query.where('id', 'in', everAssignedIds);
+  }
+  return query
     .select(['id', 'revision', 'assigneeId'])
+    .where(SORT_INDEX_PREDICATE)
     .where(sql<boolean>`(revision, id) > (${after.revision}, ${after.caseId})`)
     .where(sql<boolean>`(status <> 'closed' OR updated_at >= ${after.retentionStart})`)
     .orderBy('revision')

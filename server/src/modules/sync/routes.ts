@@ -1,4 +1,5 @@
 import {LIMITS} from '@dewmark/domain';
+import {z} from 'zod';
 import {defineRoute} from '../../http/defineRoute';
 import {ALL_ROLES} from '../auth/principal';
 import {pullCases, pullProperties} from './pull';
@@ -21,7 +22,7 @@ export const syncRoutes = [
     path: '/sync/push',
     roles: ALL_ROLES,
     request: {
-      body: pushRequestSchema,
+      body: z.compile(pushRequestSchema),
       maxBodyBytes: LIMITS.pushBytes,
       describeInvalidBody: identifyInvalidItem,
     },
@@ -49,7 +50,11 @@ export const syncRoutes = [
     path: '/sync/pull',
     roles: ALL_ROLES,
     request: {query: pullQuerySchema},
-    response: {statuses: {200: 'One page of whole cases'}, schema: pullResultSchema},
+    response: {
+      statuses: {200: 'One page of whole cases'},
+      schema: pullResultSchema,
+      isCompressed: true,
+    },
     handle: ({context, principal, query}) => pullCases(context, principal, query),
   }),
   defineRoute({
@@ -59,7 +64,11 @@ export const syncRoutes = [
     path: '/sync/properties',
     roles: ALL_ROLES,
     request: {query: propertyPullQuerySchema},
-    response: {statuses: {200: 'One page of properties'}, schema: propertyPullResultSchema},
+    response: {
+      statuses: {200: 'One page of properties'},
+      schema: propertyPullResultSchema,
+      isCompressed: true,
+    },
     handle: ({context, principal, query}) => pullProperties(context, principal.orgId, query.since),
   }),
 ];

@@ -16,7 +16,7 @@ import {chainEntrySchema} from '../seals/schemas';
 import {surveyRecordSchema} from '../surveys/schemas';
 import {roleSchema, userSchema} from '../users/schemas';
 
-/** Keeps the statement that saves a push within PostgreSQL's 65,535 parameters. */
+/** Bounds the time for which one push holds its property's lock. */
 const MAX_ITEMS_PER_PUSH = 1000;
 
 const itemShape = {id: idSchema, entityId: idSchema};
