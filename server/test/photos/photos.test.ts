@@ -1,3 +1,5 @@
+import {rm} from 'node:fs/promises';
+import path from 'node:path';
 import sharp from 'sharp';
 import {describe, expect, test} from 'vitest';
 import {buildPhoto, PHOTO_BYTES} from '../support/builders';
@@ -49,6 +51,17 @@ describe('PUT /photos/{id}', () => {
     const {secondSurveyor, caseId} = await createAssignedCase(server);
 
     expect((await secondSurveyor.uploadPhoto(caseId, buildPhoto())).status).toBe(404);
+  });
+
+  test('stores a repeated upload again when its object was lost', async () => {
+    const {orgId, surveyor, caseId} = await createAssignedCase(server);
+    const photo = buildPhoto();
+    await surveyor.uploadPhoto(caseId, photo);
+    await rm(path.join(server.photoDirectory, orgId), {recursive: true});
+
+    await surveyor.uploadPhoto(caseId, photo);
+
+    expect((await surveyor.get(`/photos/${photo.id}`)).bytes).toEqual(PHOTO_BYTES);
   });
 
   test('acknowledges concurrent uploads of the same photo', async () => {

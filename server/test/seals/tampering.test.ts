@@ -191,3 +191,14 @@ test('reports an untouched chain as intact, with what it checked', async () => {
     uncheckedPhotoCount: 0,
   });
 });
+
+test('still pulls a case whose seal decrypts to something other than a sealed document', async () => {
+  const {orgId, surveyor, entries} = await createChain();
+  const cipher = await server.context.keyring.getCipher(orgId);
+  const encryptedCanonicalJson = cipher.encrypt('not JSON', buildSealLocation(entries[2].surveyId));
+  await updateSeal(entries[2], {encryptedCanonicalJson});
+
+  const {cases} = await surveyor.pull();
+
+  expect(cases).toMatchObject([{surveys: [{version: 1}, {version: 2}]}]);
+});

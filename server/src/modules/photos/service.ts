@@ -49,18 +49,16 @@ export async function storePhoto(
     throw createFieldError('photo_hash_mismatch', 'X-Content-SHA256');
   }
 
-  let [row] = await selectPhotos(database, orgId, [photo.id]);
-  if (!row) {
-    // The object is stored first, so that no row ever refers to missing bytes.
-    const storage = await createEncryptedStorage(context, orgId);
-    await storage.putObject(buildPhotoKey({...photo, orgId}, 'original'), bytes);
-    row = await insertPhoto(database, {
-      ...photo,
-      orgId,
-      byteCount: bytes.length,
-      uploadedAt: context.getCurrentTime(),
-    });
-  }
+  // The object is stored first, so that no row refers to missing bytes, and on every upload, so that
+  // a device can replace an object that the bucket has lost.
+  const storage = await createEncryptedStorage(context, orgId);
+  await storage.putObject(buildPhotoKey({...photo, orgId}, 'original'), bytes);
+  const row = await insertPhoto(database, {
+    ...photo,
+    orgId,
+    byteCount: bytes.length,
+    uploadedAt: context.getCurrentTime(),
+  });
   if (row?.sha256 !== photo.sha256 || row.caseId !== photo.caseId) {
     throw new ApiError('photo_conflict');
   }

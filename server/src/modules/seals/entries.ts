@@ -1,4 +1,9 @@
-import {type ChainEntry, parseSealedDocument, type SealedDocument} from '@dewmark/domain';
+import {
+  type ChainEntry,
+  isSealedDocument,
+  parseSealedDocument,
+  type SealedDocument,
+} from '@dewmark/domain';
 import type {Cipher} from '../../crypto/cipher';
 import {parseTimestamp} from '../../db/connection';
 import type {Survey} from '../surveys/schemas';
@@ -43,7 +48,7 @@ export function buildSealedSurvey(
 
 /** Returns null when the entry's document is withheld or damaged. */
 export function parseSealedSurvey(entry: ChainEntry): Survey | null {
-  return entry.canonicalJson
+  return entry.canonicalJson && isSealedDocument(entry.canonicalJson)
     ? buildSealedSurvey(parseSealedDocument(entry.canonicalJson), entry)
     : null;
 }
