@@ -6,13 +6,13 @@ import {defineConfig} from 'eslint/config';
 import tseslint from 'typescript-eslint';
 
 const IMPORT_ZONES = [
-  {target: ['src', 'console'], from: ['dev', 'test', 'scripts', '../src', '../dev']},
+  {target: ['src', 'console'], from: ['bench', 'dev', 'test', 'scripts', '../src', '../dev']},
   {target: 'src', from: 'console'},
   {target: 'console', from: 'src'},
 ];
 
 export default defineConfig(
-  {ignores: ['dist', '.data', '**/schema.d.ts']},
+  {ignores: ['dist', 'build', '.data', '**/schema.d.ts']},
   js.configs.recommended,
   {
     files: ['**/*.{ts,tsx}'],
