@@ -2,7 +2,7 @@ import {getKeys, removeRoom, type SurveyRecord} from '@dewmark/domain';
 import fc from 'fast-check';
 import type {CaseDetail, SurveyDetail} from '../../../../src/services/session';
 import {addRoom, buildReading, setReasons} from '../../../support/builders';
-import {createNetworkError, PUSH, UPLOAD} from '../../../support/fakeTransport';
+import {createNetworkError, PULL, PUSH, UPLOAD} from '../../../support/fakeTransport';
 import {waitUntilIdle} from '../../../support/testBed';
 import {requireValue, type TestDevice} from '../../../support/testDevice';
 import type {Scenario} from './scenario';
@@ -105,14 +105,26 @@ const LOCAL_COMMANDS = {
 
 type NetworkTarget = Omit<Target, 'caseDetail'> & {caseId: string};
 
-/** Syncs with a fault in the first or second request of `route`. */
+function dropNextRequest({transport}: TestDevice, route: string): void {
+  transport.interceptNext(route, () => Promise.reject(createNetworkError()));
+}
+
+function forwardNextRequest({transport}: TestDevice, route: string): void {
+  transport.interceptNext(route, (request, forward) => forward(request));
+}
+
+/** Syncs with a fault in the first or second request of `route`, and sometimes in the next pull. */
 async function syncWithFault(
   {device, choice}: NetworkTarget,
   route: string,
   addFault: (route: string) => void,
 ): Promise<void> {
   if (choice % 2 === 1) {
-    device.transport.interceptNext(route, (request, forward) => forward(request));
+    forwardNextRequest(device, route);
+  }
+  if (choice < 4) {
+    forwardNextRequest(device, PULL);
+    dropNextRequest(device, PULL);
   }
   addFault(route);
   await device.sync();
@@ -123,9 +135,7 @@ const NETWORK_COMMANDS = {
   sync: ({device}) => device.sync(),
   syncConcurrently: ({devices}) => Promise.all(devices.map(device => device.sync())),
   losePushRequest: target =>
-    syncWithFault(target, PUSH, route =>
-      target.device.transport.interceptNext(route, () => Promise.reject(createNetworkError())),
-    ),
+    syncWithFault(target, PUSH, route => dropNextRequest(target.device, route)),
   losePushResponse: target => syncWithFault(target, PUSH, target.device.transport.loseNextResponse),
   loseUploadResponse: target =>
     syncWithFault(target, UPLOAD, target.device.transport.loseNextResponse),
@@ -154,7 +164,7 @@ export interface Command {
 }
 
 /** Repeated entries make those commands, and conflicts on the first case, more frequent. */
-export const commandArbitrary: fc.Arbitrary<Command> = fc.record({
+const commandArbitrary: fc.Arbitrary<Command> = fc.record({
   name: fc.constantFrom<CommandName>(
     ...getKeys(LOCAL_COMMANDS),
     ...getKeys(NETWORK_COMMANDS),
@@ -168,6 +178,26 @@ export const commandArbitrary: fc.Arbitrary<Command> = fc.record({
   caseIndex: fc.constantFrom(0, 0, 0, 1),
   choice: fc.nat(5),
 });
+
+/** Orders of commands on one draft that independent choices would rarely produce. */
+const COMMAND_PATTERNS: CommandName[][] = [
+  ['setField', 'losePushResponse', 'addRoom'],
+  ['setField', 'losePushRequest', 'setField'],
+];
+
+const patternArbitrary = fc
+  .tuple(commandArbitrary, fc.constantFrom(...COMMAND_PATTERNS))
+  .map(([command, names]) => names.map(name => ({...command, name})));
+
+export const sequenceArbitrary: fc.Arbitrary<Command[]> = fc
+  .array(
+    fc.oneof(
+      {arbitrary: fc.tuple(commandArbitrary), weight: 9},
+      {arbitrary: patternArbitrary, weight: 1},
+    ),
+    {maxLength: 50, size: 'max'},
+  )
+  .map(steps => steps.flat());
 
 function isLocalCommand(name: CommandName): name is LocalCommandName {
   return name in LOCAL_COMMANDS;

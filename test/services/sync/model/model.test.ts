@@ -8,7 +8,7 @@ import {
   type RealServer,
 } from '../../../support/realServer';
 import {requireValue} from '../../../support/testDevice';
-import {commandArbitrary, runCommand, type Command} from './commands';
+import {runCommand, sequenceArbitrary, type Command} from './commands';
 import {
   createDeviceGroup,
   createScenario,
@@ -107,9 +107,8 @@ test(
   `three devices converge, lose no value and seal each survey once (seed ${SEED}, ${RUN_COUNT} sequences)`,
   async () => {
     let reusableGroup: DeviceGroup | null = null;
-    const commandsArbitrary = fc.noBias(fc.array(commandArbitrary, {maxLength: 60, size: 'max'}));
 
-    const property = fc.asyncProperty(commandsArbitrary, async commands => {
+    const property = fc.asyncProperty(fc.noBias(sequenceArbitrary), async commands => {
       const group =
         reusableGroup ?? (await createDeviceGroup({baseUrl: server.baseUrl, sendRequest: fetch}));
       // The devices of a failed sequence are not reused while fast-check shrinks it.
