@@ -19,3 +19,6 @@ export const TYPOGRAPHY = {
   captionStrong: {fontFamily: FONTS.semibold, fontSize: 13, lineHeight: 18},
 } as const;
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+/** The most that the system's text size enlarges text in a bar, a dialog or a drawing. */
+export const LIMITED_TEXT_SCALE = 1.3;

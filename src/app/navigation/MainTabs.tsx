@@ -4,6 +4,7 @@ import {MapScreen} from '../../features/map';
 import {useReminders} from '../../features/reminders';
 import {SettingsScreen} from '../../features/settings';
 import {SyncScreen} from '../../features/sync';
+import {LimitedTextScale} from '../../shared/components/ui';
 import {useLayoutSize} from '../../shared/hooks';
 import {TabBar} from './TabBar';
 import type {TabRoutes} from './types';
@@ -11,7 +12,11 @@ import type {TabRoutes} from './types';
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 function renderTabBar(props: BottomTabBarProps) {
-  return <TabBar {...props} />;
+  return (
+    <LimitedTextScale>
+      <TabBar {...props} />
+    </LimitedTextScale>
+  );
 }
 
 export function MainTabs() {

@@ -25,9 +25,14 @@ export function RootNavigator() {
       <Stack.Navigator screenOptions={{headerShown: false}}>
         <Stack.Screen name="Tabs" component={MainTabs} />
         <Stack.Screen name="CaseDetail" component={CaseDetailScreen} />
-        <Stack.Screen name="WrittenSummary" component={WrittenSummaryScreen} />
         <Stack.Screen name="SurveyReport" component={SurveyReportScreen} />
         <Stack.Screen name="Audit" component={AuditScreen} />
+        {/* These hold unsaved input, and a swipe back would bypass DiscardChangesGuard. */}
+        <Stack.Screen
+          name="WrittenSummary"
+          component={WrittenSummaryScreen}
+          options={{gestureEnabled: false}}
+        />
         <Stack.Group screenOptions={{animation: 'slide_from_bottom', gestureEnabled: false}}>
           <Stack.Screen name="NewCase" component={NewCaseScreen} />
           <Stack.Screen name="EditCase" component={EditCaseScreen} />

@@ -1,9 +1,9 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {StyleSheet, View} from 'react-native';
-import {SyncStatusBadge, useSyncTabBadge} from '../../features/sync';
+import {OfflineBar, SyncStatusBadge, useSyncTabBadge} from '../../features/sync';
 import {Row} from '../../shared/components/layout';
 import {AppText, BrandMark} from '../../shared/components/ui';
-import {useLayoutSize} from '../../shared/hooks';
+import {useIsResizedByKeyboard, useLayoutSize} from '../../shared/hooks';
 import {createThemedStyles, SPACING} from '../../theme';
 import {TabButton} from './TabButton';
 import type {TabRoutes} from './types';
@@ -12,6 +12,7 @@ import type {TabRoutes} from './types';
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const styles = useStyles();
   const isWide = useLayoutSize() === 'wide';
+  const isResizedByKeyboard = useIsResizedByKeyboard();
   const syncBadge = useSyncTabBadge();
   const sideInsets = {paddingLeft: insets.left, paddingRight: insets.right};
 
@@ -31,8 +32,11 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   );
 
   if (!isWide) {
-    return (
-      <View style={[styles.bottomBar, sideInsets, {paddingBottom: insets.bottom}]}>{tabs}</View>
+    return isResizedByKeyboard ? null : (
+      <View>
+        <OfflineBar />
+        <View style={[styles.bottomBar, sideInsets, {paddingBottom: insets.bottom}]}>{tabs}</View>
+      </View>
     );
   }
   return (

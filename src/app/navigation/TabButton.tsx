@@ -11,8 +11,6 @@ import {
 import type {TabRoutes} from './types';
 
 const TAB_ICONS = {Cases: 'briefcase', Map: 'map', Sync: 'sync', Settings: 'settings'} as const;
-/** Four labels share one row, so they scale less than body text, as system tab bars do. */
-const MAX_FONT_SCALE = 1.4;
 
 interface TabButtonProps {
   name: keyof TabRoutes;
@@ -54,10 +52,7 @@ export function TabButton({name, isSelected, isInline, badge, onPress}: TabButto
           </View>
         )}
       </View>
-      <AppText
-        variant={isInline ? 'bodyStrong' : 'captionStrong'}
-        color={color}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <AppText variant={isInline ? 'bodyStrong' : 'captionStrong'} color={color}>
         {name}
       </AppText>
     </Touchable>

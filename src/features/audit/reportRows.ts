@@ -10,7 +10,7 @@ import {
 /** These follow the findings card, ahead of the evidence that supports them. */
 const LEADING_SECTION_IDS: readonly SurveySectionId[] = ['hazards', 'works'];
 
-export interface NamedPhoto {
+interface NamedPhoto {
   photo: Photo;
   /** For example, "Photo 12", numbered through the whole report. */
   name: string;

@@ -1,7 +1,14 @@
 import type {SignedOutReason, SignInFailure} from '../../services/session';
 import type {Tone} from '../../theme';
 
-export type SignInNotice = SignInFailure | SignedOutReason | 'ssoUnavailable' | 'ssoRefused';
+export type SignInNotice =
+  | SignInFailure
+  | SignedOutReason
+  | 'ssoNotConfigured'
+  | 'ssoUnavailable'
+  | 'ssoUserNotFound'
+  | 'ssoEmailUnverified'
+  | 'ssoRefused';
 
 export const DISABLED_ACCOUNT_TITLE = 'Account disabled, contact your administrator';
 
@@ -37,15 +44,29 @@ export const SIGN_IN_MESSAGES: Record<SignInNotice, {tone: Tone; title: string; 
       title: 'The server had a problem',
       message: 'Try again in a moment.',
     },
-    ssoUnavailable: {
+    ssoNotConfigured: {
       tone: 'warning',
       title: 'Single sign-on is not set up',
       message: 'Check the organisation code, or use your username and password.',
     },
+    ssoUnavailable: {
+      tone: 'warning',
+      title: 'Your organisation’s sign-in service is not responding',
+      message: 'Try again shortly, or use your username and password.',
+    },
+    ssoUserNotFound: {
+      tone: 'danger',
+      title: 'No Dewmark login matches your work account',
+      message: 'Ask your administrator to add your work email address to your login.',
+    },
+    ssoEmailUnverified: {
+      tone: 'danger',
+      title: 'Your work account has no verified email address',
+      message: 'Contact your administrator, or use your username and password.',
+    },
     ssoRefused: {
       tone: 'danger',
       title: 'Sign-in failed',
-      message:
-        'Single sign-on did not complete. Ask your administrator whether you have a Dewmark login.',
+      message: 'Single sign-on did not complete. Try again, or use your username and password.',
     },
   };

@@ -1,7 +1,15 @@
 import {exchangeSsoCode, getSsoProvider} from '../../services/api/endpoints/sso.api';
+import type {Problem} from '../../services/api/types';
 import type {AppServices} from '../../services/platform';
 import type {SessionManager} from '../../services/session';
 import type {SignInNotice} from './signInMessages';
+
+const NOTICES_BY_PROBLEM_CODE: Partial<Record<Problem['code'], SignInNotice>> = {
+  sso_not_configured: 'ssoNotConfigured',
+  sso_unavailable: 'ssoUnavailable',
+  sso_user_not_found: 'ssoUserNotFound',
+  sso_email_unverified: 'ssoEmailUnverified',
+};
 
 class SsoCancelledError extends Error {}
 
@@ -22,10 +30,9 @@ export async function signInWithSso(
     if (result.isSuccess) {
       return null;
     }
-    if (result.error.problem?.code === 'sso_not_configured') {
-      return 'ssoUnavailable';
-    }
-    return result.failure === 'invalidCredentials' ? 'ssoRefused' : result.failure;
+    const {problem} = result.error;
+    const generalNotice = result.failure === 'invalidCredentials' ? 'ssoRefused' : result.failure;
+    return (problem && NOTICES_BY_PROBLEM_CODE[problem.code]) ?? generalNotice;
   } catch (error) {
     if (error instanceof SsoCancelledError) {
       return null;

@@ -1,4 +1,3 @@
-export {DescribedFields} from './components/DescribedFields';
 export {GpsBadge} from './components/GpsBadge';
 export {PendingPhotoField} from './components/PendingPhotoField';
 export {PhotoField} from './components/PhotoField';

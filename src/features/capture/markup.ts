@@ -1,5 +1,5 @@
 import type {MarkupShape, Photo} from '@dewmark/domain';
-import {clamp, type Point} from './geometry';
+import {clamp, type Point} from '../../shared/utils/geometry';
 
 export type PhotoAnnotation = Pick<Photo, 'caption' | 'markup'>;
 

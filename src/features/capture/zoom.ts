@@ -1,4 +1,4 @@
-import {clamp, type Point, type Size} from './geometry';
+import {clamp, type GestureStep, type Point, type Size} from '../../shared/utils/geometry';
 
 export const MAX_ZOOM_SCALE = 5;
 
@@ -9,17 +9,10 @@ export interface Zoom extends Point {
 
 export const INITIAL_ZOOM: Zoom = {scale: 1, x: 0, y: 0};
 
-/** Points are offsets in dp from the container's centre. */
-export interface ZoomStep {
-  from: Point;
-  to: Point;
-  scale: number;
-}
-
 /** Scales the image and moves what was under `from` to `to`, without exposing a gap at an edge. */
 export function applyZoomStep(
   zoom: Zoom,
-  {from, to, scale: scaleFactor}: ZoomStep,
+  {from, to, scale: scaleFactor}: GestureStep,
   {image, container}: {image: Size; container: Size},
 ): Zoom {
   const scale = clamp(zoom.scale * scaleFactor, 1, MAX_ZOOM_SCALE);

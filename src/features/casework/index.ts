@@ -1,12 +1,9 @@
 export type {CaseInput} from './caseInput';
 export {CaseLoader} from './components/CaseLoader';
 export {HazardField} from './components/fields/HazardField';
-export {SelectField} from './components/fields/SelectField';
 export {describeWork, WorkItemFields} from './components/fields/WorkItemFields';
-export {FormHeader, FormLayout} from './components/FormLayout';
 export {UnsentEmergencyBanner} from './components/UnsentEmergencyBanner';
 export {useCallPhone} from './hooks/useCallPhone';
 export {useCaseInput} from './hooks/useCaseInput';
-export {useGuardedSave} from './hooks/useGuardedSave';
 export {RecordEventScreen} from './screens/RecordEventScreen';
 export {WrittenSummaryScreen} from './screens/WrittenSummaryScreen';

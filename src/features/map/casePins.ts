@@ -26,7 +26,7 @@ export interface CasePin {
   expansionZoom: number;
 }
 
-export type PinIndex = Supercluster<PinnedCase>;
+type PinIndex = Supercluster<PinnedCase>;
 
 export function hasPin(caseRow: CaseRow): caseRow is PinnedCase {
   return caseRow.lat !== null && caseRow.lng !== null;

@@ -1,3 +1,4 @@
+export {OfflineBar} from './components/OfflineBar';
 export {SyncStatusBadge} from './components/SyncStatusBadge';
 export {SyncWarnings} from './components/SyncWarnings';
 export {useSyncTabBadge} from './hooks/useSyncTabBadge';

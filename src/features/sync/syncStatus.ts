@@ -19,6 +19,11 @@ export function describeQueue({
     .join(' and ');
 }
 
+export function describeOfflineStatus(summary: SyncSummary): string {
+  const queueText = describeQueue(summary);
+  return queueText ? `Offline · ${queueText} queued` : 'Offline';
+}
+
 export function describeSyncStatus(summary: SyncSummary): {
   label: string;
   tone: Tone;
@@ -37,7 +42,7 @@ export function describeSyncStatus(summary: SyncSummary): {
   }
   if (!summary.isOnline) {
     return {
-      label: queueText ? `Offline · ${queueText} queued` : 'Offline',
+      label: describeOfflineStatus(summary),
       tone: 'neutral',
       icon: 'cloud-offline-outline',
     };

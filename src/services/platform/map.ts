@@ -1,6 +1,7 @@
 import type {Position} from '@dewmark/domain';
 import type {ReactElement, Ref} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
+import type {Size} from '../../shared/utils/geometry';
 
 export interface MapViewport {
   center: Position;
@@ -8,17 +9,11 @@ export interface MapViewport {
   zoom: number;
 }
 
-/** Width and height in dp. */
-export interface MapSize {
-  width: number;
-  height: number;
-}
-
 export interface MapMarker {
   id: string;
   position: Position;
   /** The box in which `content` is centred, which is also the touch target. */
-  size: MapSize;
+  size: Size;
   /** The point of the box that lies on `position`: `bottom` for a pin, `center` for a cluster. */
   anchor: 'bottom' | 'center';
   accessibilityLabel: string;

@@ -6,6 +6,7 @@ import {
   AppText,
   Banner,
   Button,
+  Caption,
   Card,
   Divider,
   Icon,
@@ -39,9 +40,7 @@ function Headline({icon, tone, title, caption}: HeadlineProps) {
         <AppText role="heading" variant="title">
           {title}
         </AppText>
-        <AppText variant="caption" color="secondaryText">
-          {caption}
-        </AppText>
+        <Caption>{caption}</Caption>
       </Stack>
     </Container>
   );

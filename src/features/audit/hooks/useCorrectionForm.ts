@@ -1,8 +1,7 @@
 import {findCorrectionReasonProblem} from '@dewmark/domain';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useForm, useWatch} from 'react-hook-form';
-import {useSession} from '../../../shared/hooks';
-import {useGuardedSave} from '../../casework';
+import {useGuardedSave, useSession} from '../../../shared/hooks';
 
 export const REASON_RULES = {
   validate: (reason: string) => findCorrectionReasonProblem(reason) ?? true,

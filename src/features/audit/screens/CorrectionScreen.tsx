@@ -1,9 +1,8 @@
 import {RANGES, splitAddress} from '@dewmark/domain';
 import type {StackScreenProps} from '../../../app/navigation/types';
-import {FormTextField} from '../../../shared/components/form';
+import {FormHeader, FormLayout, FormTextField} from '../../../shared/components/form';
 import {Screen} from '../../../shared/components/layout';
 import {Card, IconCircle, ListRow} from '../../../shared/components/ui';
-import {FormHeader, FormLayout} from '../../casework';
 import {SurveyLoader, type SurveyProps} from '../components/SurveyLoader';
 import {ReviewBanner} from '../components/SurveyReview';
 import {REASON_RULES, useCorrectionForm} from '../hooks/useCorrectionForm';

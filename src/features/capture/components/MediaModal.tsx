@@ -20,6 +20,8 @@ export function MediaModal({title, closeLabel, onClose, actions, children}: Medi
   const insets = useSafeAreaInsets();
   return (
     <Modal
+      // An opaque modal detaches the app from its iOS window, so insets would ignore a rotation.
+      transparent
       aria-label={title}
       animationType="fade"
       supportedOrientations={MODAL_ORIENTATIONS}

@@ -5,7 +5,7 @@ import {Image, StyleSheet} from 'react-native';
 import type {CapturedPhoto} from '../../../services/session';
 import {Field} from '../../../shared/components/form';
 import {Row, Stack} from '../../../shared/components/layout';
-import {AppText, IconButton} from '../../../shared/components/ui';
+import {Caption, IconButton} from '../../../shared/components/ui';
 import {RADIUS} from '../../../theme';
 import {useDeleteTemporaryPhoto} from '../hooks/useDeleteTemporaryPhoto';
 import {useGpsFix} from '../hooks/useGpsFix';
@@ -46,9 +46,7 @@ export function PendingPhotoField({caseId, value, onChange}: PendingPhotoFieldPr
           <Image alt="The attached photo" source={{uri: value.file.uri}} style={styles.thumbnail} />
           <Stack gap="xs" flex={1} align="flex-start">
             <GpsStatusBadge gps={value.gps} />
-            <AppText variant="caption" color="secondaryText">
-              {describeGpsStatus(value.gps).detail}
-            </AppText>
+            <Caption>{describeGpsStatus(value.gps).detail}</Caption>
           </Stack>
           <IconButton
             icon="trash-outline"

@@ -1,6 +1,6 @@
 import type {Photo} from '@dewmark/domain';
-import {useMapSize} from '../../../shared/components/map';
-import {fitSize} from '../geometry';
+import {useViewSize} from '../../../shared/hooks';
+import {fitSize} from '../../../shared/utils/geometry';
 import {useImageAspectRatio} from './useImageAspectRatio';
 import {usePhotoUri} from './usePhotoUri';
 
@@ -12,7 +12,7 @@ export type PhotoStage = ReturnType<typeof usePhotoStage>;
 export function usePhotoStage(caseId: string, photo: Photo) {
   const thumbnail = usePhotoUri(caseId, photo, 'thumbnail');
   const original = usePhotoUri(caseId, photo, 'original');
-  const {size, onLayout} = useMapSize();
+  const {size, onLayout} = useViewSize();
   const {aspectRatio, onLoad} = useImageAspectRatio();
   const container = size ?? UNMEASURED_SIZE;
   const image = aspectRatio === null ? container : fitSize(container, aspectRatio);

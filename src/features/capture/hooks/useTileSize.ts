@@ -1,5 +1,5 @@
 import {useWindowDimensions} from 'react-native';
-import {clamp, type Size} from '../geometry';
+import {clamp, type Size} from '../../../shared/utils/geometry';
 
 /** Three tiles and their gaps fit across a card on a 390 dp phone. */
 export const TILE_SIZE: Size = {width: 102, height: 84};

@@ -1,8 +1,8 @@
 import {useCallback, useLayoutEffect, useRef, useState} from 'react';
 import type {GestureResponderEvent} from 'react-native';
-import {useMapGestures} from '../../../shared/components/map/useMapGestures';
-import type {Point, Size} from '../geometry';
-import {applyZoomStep, INITIAL_ZOOM, type ZoomStep} from '../zoom';
+import {usePanAndPinch} from '../../../shared/hooks';
+import type {GestureStep, Point, Size} from '../../../shared/utils/geometry';
+import {applyZoomStep, INITIAL_ZOOM} from '../zoom';
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
 const DOUBLE_TAP_SCALE = 2.5;
@@ -20,7 +20,7 @@ export function useZoom(sizes: {image: Size; container: Size}, onSwipe: (offset:
     latest.current = {zoom, sizes, onSwipe};
   });
 
-  const handleStep = useCallback((step: ZoomStep) => {
+  const handleStep = useCallback((step: GestureStep) => {
     previousTapMs.current = -Infinity;
     swipe.current.distance += step.to.x - step.from.x;
     swipe.current.isCancelled ||= step.scale !== 1 || latest.current.zoom.scale > 1;
@@ -51,5 +51,5 @@ export function useZoom(sizes: {image: Size; container: Size}, onSwipe: (offset:
     }
   }
 
-  return {zoom, scaleImage, handleTouchStart, ...useMapGestures(handleStep, handleEnd)};
+  return {zoom, scaleImage, handleTouchStart, ...usePanAndPinch(handleStep, handleEnd)};
 }

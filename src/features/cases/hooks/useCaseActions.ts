@@ -1,10 +1,9 @@
 import {findNextAction, listRecordableEventTypes, type CaseEventType} from '@dewmark/domain';
 import {useNavigation} from '@react-navigation/native';
-import {getUserMessage, type CaseDetail} from '../../../services/session';
-import {useShowToast} from '../../../shared/components/ui';
-import {useSession} from '../../../shared/hooks';
+import type {CaseDetail} from '../../../services/session';
+import {useGuardedSave, useSession, useShowError} from '../../../shared/hooks';
 import {useAccount} from '../../auth';
-import {useGuardedSave, type CaseInput} from '../../casework';
+import type {CaseInput} from '../../casework';
 
 /** Prefers the user's own draft. Another author's is left by a reassignment or a shared visit. */
 function findDraft({surveys}: CaseDetail, userId: string) {
@@ -16,7 +15,7 @@ function findDraft({surveys}: CaseDetail, userId: string) {
 export function useCaseActions(input: CaseInput) {
   const session = useSession();
   const navigation = useNavigation();
-  const showToast = useShowToast();
+  const showError = useShowError();
   const {user} = useAccount();
   const caseId = input.caseRecord.id;
   const draft = findDraft(input.caseRecord, user.id);
@@ -27,7 +26,7 @@ export function useCaseActions(input: CaseInput) {
 
   const {startSave: startSurvey} = useGuardedSave(
     (previousSurveyId: string | undefined) => session.surveys.startSurvey(caseId, previousSurveyId),
-    {onSuccess: openWizard, onError: error => showToast({message: getUserMessage(error)})},
+    {onSuccess: openWizard, onError: showError},
   );
 
   return {

@@ -1,15 +1,13 @@
 import {StyleSheet, View} from 'react-native';
 import {TabScreen} from '../../../shared/components/layout';
 import {EmptyState} from '../../../shared/components/ui';
-import {createThemedStyles} from '../../../theme';
+import {createThemedStyles, LIST_PANE_WIDTH} from '../../../theme';
 import {CaseLoader} from '../../casework';
 import {CaseDetailView} from '../components/detail/CaseDetailView';
 import {CaseList} from '../components/list/CaseList';
 import {CaseListHeader} from '../components/list/CaseListHeader';
 import {useCaseList} from '../hooks/useCaseList';
 import {useCaseSelection, type CasesScreenProps} from '../hooks/useCaseSelection';
-
-const LIST_PANE_WIDTH = 380;
 
 export function CasesScreen(screenProps: CasesScreenProps) {
   const styles = useStyles();

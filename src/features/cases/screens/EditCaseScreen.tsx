@@ -2,9 +2,10 @@ import {extractCaseRecord} from '@dewmark/domain';
 import {useState} from 'react';
 import type {StackScreenProps} from '../../../app/navigation/types';
 import type {CaseDetail} from '../../../services/session';
+import {FormHeader} from '../../../shared/components/form';
 import {Screen} from '../../../shared/components/layout';
 import {useSession} from '../../../shared/hooks';
-import {CaseLoader, FormHeader} from '../../casework';
+import {CaseLoader} from '../../casework';
 import {saveCaseEdits} from '../caseEdits';
 import {CaseForm} from '../components/form/CaseForm';
 

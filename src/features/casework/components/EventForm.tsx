@@ -1,12 +1,11 @@
 import {getEventFormTitle, splitAddress, type CaseEventType} from '@dewmark/domain';
 import type {CaseDetail} from '../../../services/session';
-import {DateTimeField} from '../../../shared/components/form';
+import {DateTimeField, FormLayout} from '../../../shared/components/form';
 import {Stack} from '../../../shared/components/layout';
 import {AppText, Card} from '../../../shared/components/ui';
 import {PendingPhotoField} from '../../capture';
 import {useEventForm} from '../hooks/useEventForm';
 import {EventFields} from './eventFields/EventFields';
-import {FormLayout} from './FormLayout';
 
 const MAX_WIDTH = 680;
 

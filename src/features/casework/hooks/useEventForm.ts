@@ -13,9 +13,8 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import type {CapturedPhoto, CaseDetail, NewCaseEvent} from '../../../services/session';
 import {useShowToast} from '../../../shared/components/ui';
-import {useSession} from '../../../shared/hooks';
+import {useGuardedSave, useSession} from '../../../shared/hooks';
 import {useAccount} from '../../auth';
-import {useGuardedSave} from './useGuardedSave';
 
 interface EventFormValues {
   draft: EventDraft;

@@ -1,9 +1,9 @@
 import {getEventFormTitle} from '@dewmark/domain';
 import type {StackScreenProps} from '../../../app/navigation/types';
+import {FormHeader} from '../../../shared/components/form';
 import {Screen} from '../../../shared/components/layout';
 import {CaseLoader} from '../components/CaseLoader';
 import {EventForm} from '../components/EventForm';
-import {FormHeader} from '../components/FormLayout';
 
 export function RecordEventScreen({route}: StackScreenProps<'RecordEvent'>) {
   const {caseId, eventType, targetId} = route.params;

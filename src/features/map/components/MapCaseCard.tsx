@@ -1,7 +1,13 @@
 import {getMilestoneListBadge, splitAddress} from '@dewmark/domain';
 import type {CaseRow} from '../../../services/session';
 import {Row, Stack} from '../../../shared/components/layout';
-import {AppText, Badge, MilestoneBadge, SelectableCard} from '../../../shared/components/ui';
+import {
+  AppText,
+  Badge,
+  Caption,
+  MilestoneBadge,
+  SelectableCard,
+} from '../../../shared/components/ui';
 import {useNow} from '../../../shared/hooks';
 import {useAccount} from '../../auth';
 import {hasPin} from '../casePins';
@@ -24,11 +30,7 @@ export function MapCaseCard({caseRow, onOpenCase}: MapCaseCardProps) {
           <AppText variant="bodyStrong" numberOfLines={2}>
             {firstLine}
           </AppText>
-          {locality !== '' && (
-            <AppText variant="caption" color="secondaryText" numberOfLines={1}>
-              {locality}
-            </AppText>
-          )}
+          {locality !== '' && <Caption numberOfLines={1}>{locality}</Caption>}
         </Stack>
         <Row wrap>
           {nextMilestone ? (

@@ -1,6 +1,6 @@
 import {splitAddress} from '@dewmark/domain';
 import {useMemo, useRef, useState} from 'react';
-import type {MapMarker, MapSize, MapViewport, TileMapHandle} from '../../../services/platform';
+import type {MapMarker, MapViewport, TileMapHandle} from '../../../services/platform';
 import {
   clampViewport,
   fitViewport,
@@ -10,6 +10,7 @@ import {
   MIN_ZOOM,
 } from '../../../shared/components/map';
 import {useNow} from '../../../shared/hooks';
+import type {Size} from '../../../shared/utils/geometry';
 import {useAccount} from '../../auth';
 import {
   createPinIndex,
@@ -26,7 +27,7 @@ const OVERSCAN_FACTOR = 2;
 
 export interface CaseMapProps {
   cases: readonly PinnedCase[];
-  size: MapSize;
+  size: Size;
   onOpenCase(caseId: string): void;
 }
 

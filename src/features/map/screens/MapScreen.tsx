@@ -2,25 +2,23 @@ import {formatCount} from '@dewmark/domain';
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {ScrollContent, TabHeader, TabScreen} from '../../../shared/components/layout';
-import {useMapSize} from '../../../shared/components/map';
 import {Banner, LoadErrorState, SkeletonCards} from '../../../shared/components/ui';
-import {useLayoutSize} from '../../../shared/hooks';
-import {SPACING} from '../../../theme';
+import {useIsShortWindow, useLayoutSize, useViewSize} from '../../../shared/hooks';
+import {LIST_PANE_WIDTH, SPACING} from '../../../theme';
 import {useSyncSummary} from '../../sync';
 import {CaseMap} from '../components/CaseMap';
 import {MapCaseList} from '../components/MapCaseList';
 import {MapLegend} from '../components/MapLegend';
 import {useOpenCases} from '../hooks/useOpenCases';
 
-const LIST_PANE_WIDTH = 380;
-
 export function MapScreen() {
   const navigation = useNavigation();
   const isOnline = useSyncSummary(summary => summary.isOnline);
   const hasCompletedPull = useSyncSummary(summary => summary.hasCompletedPull);
-  const isListBesideMap = useLayoutSize() === 'wide' && isOnline;
+  const isShort = useIsShortWindow();
+  const isListBesideMap = (useLayoutSize() === 'wide' || isShort) && isOnline;
   const {data, isPending, isError, refetch} = useOpenCases();
-  const {size, onLayout} = useMapSize();
+  const {size, onLayout} = useViewSize();
   const openCase = (caseId: string) => navigation.navigate('CaseDetail', {caseId});
 
   return (

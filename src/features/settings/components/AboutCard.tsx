@@ -1,7 +1,7 @@
 import {INDEPENDENCE_STATEMENT} from '@dewmark/domain';
-import {AppText, Card, DividedList} from '../../../shared/components/ui';
+import {AppText, Caption, Card, DividedList} from '../../../shared/components/ui';
 import {useServices} from '../../../shared/hooks';
-import {LinkRow} from './LinkRow';
+import {ExternalLinkRow} from './ExternalLinkRow';
 
 const OFFICIAL_SOURCES = [
   {
@@ -23,13 +23,13 @@ export function AboutCard() {
       <AppText>{INDEPENDENCE_STATEMENT}</AppText>
       <DividedList>
         {OFFICIAL_SOURCES.map(source => (
-          <LinkRow key={source.url} {...source} />
+          <ExternalLinkRow key={source.url} {...source} />
         ))}
       </DividedList>
-      <AppText variant="caption" color="secondaryText">
+      <Caption>
         Crash and performance reports never include survey content. Map data © OpenStreetMap
         contributors (ODbL, openstreetmap.org/copyright), GeoNames (CC BY) and Natural Earth.
-      </AppText>
+      </Caption>
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import {formatDate, formatNumber} from '@dewmark/domain';
 import type {Organisation} from '../../../services/session';
 import {Badge, Card, DetailRow, DividedList} from '../../../shared/components/ui';
 import {useServices} from '../../../shared/hooks';
-import {LinkRow} from './LinkRow';
+import {ExternalLinkRow} from './ExternalLinkRow';
 
 const NOT_SET = 'Not set';
 
@@ -26,7 +26,7 @@ export function OrganisationCard({organisation}: {organisation: Organisation}) {
           label="Bank holidays listed to"
           value={lastHoliday ? formatDate(lastHoliday) : NOT_SET}
         />
-        <LinkRow
+        <ExternalLinkRow
           title="Web console"
           subtitle="Change these settings and manage logins"
           url={`${config.apiBaseUrl}/console`}

@@ -153,7 +153,8 @@ export function createDraftEditor(surveyId: string) {
         }
       },
       finaliseDraft: () => runAfterSave(() => session.surveys.finaliseSurvey(surveyId)),
-      discardDraft: () => runExclusive(() => session.surveys.discardDraft(surveyId)),
+      discardDraft: () =>
+        runExclusive(() => session.surveys.discardDraft(surveyId).then(queue.clearEdits)),
     };
   };
 }

@@ -29,6 +29,10 @@ export function createEditQueue({saveEdit, onSaved, onStateChange}: EditQueueOpt
       onStateChange(getSaveState());
     },
 
+    clearEdits(): void {
+      pendingEdits.length = 0;
+    },
+
     applyPendingEdits(storedRecord: SurveyRecord): SurveyRecord {
       return recomputeSurvey(combineEdits(pendingEdits)(storedRecord));
     },

@@ -3,14 +3,17 @@ import {useLayoutSize} from '../../../shared/hooks';
 import type {Selection} from '../draft/draftSlice';
 import {listItemIds, type ListStep} from '../draft/steps';
 import {findRoomChildKind} from '../draft/surveyItems';
-import {requireOpenDraft, useDraft, useDraftEditor, useDraftState} from './useDraft';
+import {useDraft, useDraftEditor, useDraftState} from './useDraft';
 
 /** Returns the selection of `step`, without any item that has since been deleted. */
 export function useStoredSelection(step: ListStep | null): Selection | null {
-  return useDraftState(state => {
-    const selection = step && state.position.selections[step];
-    const draft = requireOpenDraft(state);
-    if (!selection || !listItemIds(draft, step).includes(selection.itemId)) {
+  return useDraftState(({position, content: draft}) => {
+    const selection = step && position.selections[step];
+    if (
+      !selection ||
+      draft.status !== 'open' ||
+      !listItemIds(draft, step).includes(selection.itemId)
+    ) {
       return null;
     }
     const hasChild = findRoomChildKind(draft.record, selection.childId) !== undefined;

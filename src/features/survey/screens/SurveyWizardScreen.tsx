@@ -1,9 +1,11 @@
 import type {StackScreenProps} from '../../../app/navigation/types';
 import {Screen} from '../../../shared/components/layout';
+import {LimitedTextScale} from '../../../shared/components/ui';
 import {CurrentStep} from '../components/wizard/CurrentStep';
 import {DraftUnavailable} from '../components/wizard/DraftUnavailable';
 import {SaveErrorBanner} from '../components/wizard/SaveErrorBanner';
 import {StepIndicator} from '../components/wizard/StepIndicator';
+import {UnsavedEditsGuard} from '../components/wizard/UnsavedEditsGuard';
 import {WizardActionBar} from '../components/wizard/WizardActionBar';
 import {WizardHeader} from '../components/wizard/WizardHeader';
 import {DraftEditorContext} from '../hooks/useDraft';
@@ -20,12 +22,15 @@ export function SurveyWizardScreen({route}: StackScreenProps<'SurveyWizard'>) {
         ) : (
           <>
             <WizardHeader />
-            <StepIndicator />
+            <LimitedTextScale>
+              <StepIndicator />
+            </LimitedTextScale>
             <SaveErrorBanner />
             <CurrentStep />
             <WizardActionBar />
           </>
         )}
+        <UnsavedEditsGuard status={unavailableDraft?.status ?? 'open'} />
       </DraftEditorContext>
     </Screen>
   );

@@ -13,6 +13,9 @@ import {Row} from '../layout';
 import {AppText, Icon, IconButton, Touchable} from '../ui';
 import {Field, InputFrame, type FieldProps} from './Field';
 
+/** Holds a date and its Clear button on one line. */
+export const MIN_DATE_FIELD_WIDTH = 190;
+
 const PICKER_MODES = {
   date: {icon: 'calendar-outline', formatValue: formatDate, getValueAt: convertToLondonDate},
   time: {icon: 'time-outline', formatValue: String, getValueAt: convertToLondonTime},

@@ -1,17 +1,20 @@
 import {useNavigation, usePreventRemove, type NavigationAction} from '@react-navigation/native';
 import {useState} from 'react';
+import {useReturnToScreen} from '../../hooks/useReturnToScreen';
 import {ConfirmDialog} from '../ui';
 
 /**
- * Asks before Close or Android's Back leaves a form with unsaved changes. After a save, leave with
- * any action but `goBack`, such as `pop` or `replace`, which passes without the question.
+ * Asks before Close, Android's Back or a screen above removes a form with unsaved changes. After a
+ * save, leave with any action but `goBack`, such as `pop` or `replace`, which passes unquestioned.
  */
 export function DiscardChangesGuard({hasChanges}: {hasChanges: boolean}) {
   const navigation = useNavigation();
+  const returnToScreen = useReturnToScreen();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasChanges, ({data: {action}}) => {
-    if (action.type === 'GO_BACK') {
+    if (action.type === 'GO_BACK' || !navigation.isFocused()) {
+      returnToScreen();
       setBlockedAction(action);
     } else {
       navigation.dispatch(action);

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {createThemedStyles, RADIUS, TOUCH_TARGET_SIZE} from '../../../theme';
 import {Stack} from '../layout';
-import {AppText} from '../ui';
+import {AppText, Caption} from '../ui';
 
 export interface FieldProps {
   label: string;
@@ -23,11 +23,7 @@ export function Field({label, hint, error, flex, children}: FieldProps & {childr
           {error}
         </AppText>
       ) : null}
-      {hint && !error ? (
-        <AppText variant="caption" color="secondaryText">
-          {hint}
-        </AppText>
-      ) : null}
+      {hint && !error ? <Caption>{hint}</Caption> : null}
     </Stack>
   );
 }

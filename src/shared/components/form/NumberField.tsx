@@ -2,7 +2,7 @@ import {describeRange, isInRange, parseDecimal, type NumberRange} from '@dewmark
 import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {createThemedStyles, FONTS, SPACING, TOUCH_TARGET_SIZE} from '../../../theme';
-import {AppText, Touchable} from '../ui';
+import {AppText, Caption, Touchable} from '../ui';
 import type {FieldProps} from './Field';
 import type {TextBoxHandle} from './TextBox';
 import {TextField} from './TextField';
@@ -80,13 +80,7 @@ export function NumberField({
           </Touchable>
         )
       }
-      trailing={
-        unit !== '' && (
-          <AppText variant="caption" color="secondaryText" style={styles.unit}>
-            {unit}
-          </AppText>
-        )
-      }
+      trailing={unit !== '' && <Caption style={styles.unit}>{unit}</Caption>}
     />
   );
 }

@@ -34,5 +34,5 @@ export function Stepper({label, valueText, canDecrease, canIncrease, onStep}: St
 }
 
 const styles = StyleSheet.create({
-  value: {flexGrow: 1, minWidth: 52},
+  value: {minWidth: 56},
 });

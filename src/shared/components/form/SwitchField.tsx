@@ -7,7 +7,7 @@ import {
   useColors,
   type Tone,
 } from '../../../theme';
-import {AppText, Touchable} from '../ui';
+import {AppText, Caption, Touchable} from '../ui';
 
 interface SwitchFieldProps {
   label: string;
@@ -31,11 +31,7 @@ export function SwitchField({label, hint, value, tone = 'brand', onChange}: Swit
       style={styles.row}>
       <View style={styles.labels}>
         <AppText variant="bodyStrong">{label}</AppText>
-        {hint ? (
-          <AppText variant="caption" color="secondaryText">
-            {hint}
-          </AppText>
-        ) : null}
+        {hint ? <Caption>{hint}</Caption> : null}
       </View>
       <View style={[styles.track, value && {backgroundColor: colors[tone]}]}>
         <View style={[styles.thumb, value && styles.checkedThumb]} />

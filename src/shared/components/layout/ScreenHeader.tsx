@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles, SPACING} from '../../../theme';
 import {useScreenPadding} from '../../hooks/useLayoutSize';
-import {AppText, IconButton} from '../ui';
+import {AppText, Caption, IconButton, LimitedTextScale} from '../ui';
 
 interface ScreenHeaderProps {
   title: string;
@@ -41,17 +41,15 @@ export function ScreenHeader({
         label={isClose ? 'Close' : 'Go back'}
         onPress={onNavigateBack}
       />
-      <View style={styles.titles}>
-        <AppText role="heading" variant="heading" numberOfLines={1}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="secondaryText" numberOfLines={1}>
-            {subtitle}
+      <LimitedTextScale>
+        <View style={styles.titles}>
+          <AppText role="heading" variant="heading" numberOfLines={1}>
+            {title}
           </AppText>
-        ) : null}
-      </View>
-      <View style={styles.accessories}>{children}</View>
+          {subtitle ? <Caption numberOfLines={1}>{subtitle}</Caption> : null}
+        </View>
+        <View style={styles.accessories}>{children}</View>
+      </LimitedTextScale>
     </View>
   );
 }

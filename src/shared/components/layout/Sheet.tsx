@@ -1,9 +1,17 @@
-import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {useEffect, type ReactNode} from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles, RADIUS, SPACING} from '../../../theme';
 import {useLayoutSize} from '../../hooks/useLayoutSize';
-import {AppText, IconButton, MODAL_ORIENTATIONS} from '../ui';
+import {AppText, Caption, IconButton, MODAL_ORIENTATIONS} from '../ui';
 import {FocusOrderProvider} from './FocusOrder';
 
 interface SheetProps {
@@ -23,6 +31,10 @@ export function Sheet({title, subtitle, onClose, children, footer}: SheetProps) 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isCompact = useLayoutSize() === 'compact';
+
+  // KeyboardAvoidingView ignores a keyboard that opened before it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Modal
       transparent
@@ -38,21 +50,22 @@ export function Sheet({title, subtitle, onClose, children, footer}: SheetProps) 
           {paddingTop: insets.top + SPACING.xl},
         ]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.sheet, isCompact ? {paddingBottom: insets.bottom} : styles.dialog]}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, isCompact ? {paddingBottom: insets.bottom} : styles.dialog]}>
           <View style={styles.header}>
             <View style={styles.titles}>
               <AppText role="heading" variant="heading">
                 {title}
               </AppText>
-              {subtitle ? (
-                <AppText variant="caption" color="secondaryText">
-                  {subtitle}
-                </AppText>
-              ) : null}
+              {subtitle ? <Caption>{subtitle}</Caption> : null}
             </View>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.scrollView}
+            contentContainerStyle={styles.content}>
             <FocusOrderProvider>{children}</FocusOrderProvider>
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
@@ -89,6 +102,8 @@ const useStyles = createThemedStyles(colors =>
       borderBottomColor: colors.border,
     },
     titles: {flex: 1},
+    // In Yoga, a child that can grow stretches a content-sized parent to all the available space.
+    scrollView: {flexGrow: 0},
     content: {padding: SPACING.lg, gap: SPACING.lg},
     footer: {
       padding: SPACING.lg,

@@ -8,8 +8,8 @@ import {
   type ColorName,
 } from '../../../theme';
 import {useContentInsets} from '../../hooks/useContentInsets';
-import {useScreenPadding} from '../../hooks/useLayoutSize';
-import {AppText, Touchable} from '../ui';
+import {useIsShortWindow, useScreenPadding} from '../../hooks/useLayoutSize';
+import {AppText, LimitedTextScale, Touchable} from '../ui';
 
 interface TabHeaderProps {
   title: string;
@@ -26,22 +26,33 @@ interface TabHeaderProps {
 export function TabHeader({title, subtitle, action, paddingHorizontal, children}: TabHeaderProps) {
   const styles = useStyles();
   const screenPadding = useScreenPadding();
-  const paddingTop = useContentInsets().top + SPACING.lg;
+  const isShort = useIsShortWindow();
+  const paddingBottom = isShort ? SPACING.sm : SPACING.lg;
+  const paddingTop = useContentInsets().top + paddingBottom;
+  const tiles = children && (
+    <View style={[styles.tiles, isShort && styles.inlineTiles]}>{children}</View>
+  );
   return (
     <View
-      style={[styles.header, {paddingTop, paddingHorizontal: paddingHorizontal ?? screenPadding}]}>
-      <View style={styles.titleRow}>
-        <View style={styles.titles}>
-          <AppText role="heading" variant="title" color="onHeader">
-            {title}
-          </AppText>
-          <AppText variant="caption" color="onHeaderSecondary">
-            {subtitle}
-          </AppText>
+      style={[
+        styles.header,
+        {paddingTop, paddingBottom, paddingHorizontal: paddingHorizontal ?? screenPadding},
+      ]}>
+      <LimitedTextScale>
+        <View style={styles.titleRow}>
+          <View style={styles.titles}>
+            <AppText role="heading" variant="title" color="onHeader">
+              {title}
+            </AppText>
+            <AppText variant="caption" color="onHeaderSecondary">
+              {subtitle}
+            </AppText>
+          </View>
+          {isShort && tiles}
+          {action}
         </View>
-        {action}
-      </View>
-      {children && <View style={styles.tiles}>{children}</View>}
+        {!isShort && tiles}
+      </LimitedTextScale>
     </View>
   );
 }
@@ -90,7 +101,7 @@ export function CountTile({
 
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
-    header: {gap: SPACING.md, paddingBottom: SPACING.lg, backgroundColor: colors.header},
+    header: {gap: SPACING.md, backgroundColor: colors.header},
     titleRow: {
       minHeight: TOUCH_TARGET_SIZE,
       flexDirection: 'row',
@@ -99,6 +110,7 @@ const useStyles = createThemedStyles(colors =>
     },
     titles: {flex: 1},
     tiles: {flexDirection: 'row', gap: SPACING.sm},
+    inlineTiles: {flex: 2.4},
     tile: {
       flex: 1,
       paddingHorizontal: 10,

@@ -1,4 +1,5 @@
 export * from './ActionBar';
+export * from './ActionSheet';
 export * from './BrandedScreen';
 export * from './FocusOrder';
 export * from './Screen';

@@ -1,9 +1,6 @@
 import {StyleSheet, Text, View, type ViewProps} from 'react-native';
-import {FONTS, LIGHT_COLORS, SPACING} from '../../../theme';
+import {FONTS, LIGHT_COLORS, LIMITED_TEXT_SCALE, SPACING} from '../../../theme';
 import {MAP_ATTRIBUTION, TILE_MANIFEST} from './tileManifest';
-
-/** Keeps the credit from covering a small map at large text sizes. */
-const MAX_FONT_SCALE = 1.3;
 
 /** Clips a map and shows the credit that the licences of its data require. */
 export function MapFrame({
@@ -15,7 +12,7 @@ export function MapFrame({
     <View testID="map" style={[styles.frame, style]} onLayout={onLayout}>
       {children}
       <View style={styles.attribution}>
-        <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.attributionText}>
+        <Text maxFontSizeMultiplier={LIMITED_TEXT_SCALE} style={styles.attributionText}>
           {MAP_ATTRIBUTION}
         </Text>
       </View>

@@ -1,5 +1,6 @@
 import {Pressable, StyleSheet, View} from 'react-native';
-import type {MapMarker, MapSize, MapViewport} from '../../../services/platform';
+import type {MapMarker, MapViewport} from '../../../services/platform';
+import type {Size} from '../../utils/geometry';
 import {projectPosition} from './mercator';
 import {getViewportOrigin} from './viewport';
 
@@ -9,7 +10,7 @@ export const MARKER_ANCHORS = {bottom: {x: 0.5, y: 1}, center: {x: 0.5, y: 0.5}}
 interface MarkerLayerProps {
   markers: readonly MapMarker[];
   viewport: MapViewport;
-  size: MapSize;
+  size: Size;
   isPressEnabled: boolean;
 }
 

@@ -1,13 +1,14 @@
 import {useCallback, useImperativeHandle, useRef, useState, type ComponentType} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import type {TileMapProps} from '../../../services/platform';
+import {usePanAndPinch} from '../../hooks/usePanAndPinch';
+import {useViewSize} from '../../hooks/useViewSize';
+import type {GestureStep} from '../../utils/geometry';
 import {MapFrame} from './MapFrame';
 import {MarkerLayer} from './MarkerLayer';
 import {createTileLayout, type TileCoordinates} from './tileLayout';
 import {TILE_MANIFEST} from './tileManifest';
-import {useMapGestures} from './useMapGestures';
-import {useMapSize} from './useMapSize';
-import {applyGestureStep, clampViewport, type GestureStep} from './viewport';
+import {applyGestureStep, clampViewport} from './viewport';
 
 /** Returns a map that draws the bundled tiles as a grid of images, with no native map library. */
 export function createTileGridMap(
@@ -17,7 +18,7 @@ export function createTileGridMap(
 
   return function TileGridMap(props: TileMapProps) {
     const {ref, initialViewport, markers, isInteractive, onViewportChange, style} = props;
-    const {size, onLayout} = useMapSize();
+    const {size, onLayout} = useViewSize();
     const [viewport, setViewport] = useState(() => clampViewport(initialViewport));
     // Several touch events can arrive between two renders.
     const latestViewport = useRef(viewport);
@@ -30,7 +31,7 @@ export function createTileGridMap(
       () => onViewportChange?.(latestViewport.current),
       [onViewportChange],
     );
-    const {viewRef, panHandlers, isGestureActive} = useMapGestures(moveViewport, reportViewport);
+    const {viewRef, panHandlers, isGestureActive} = usePanAndPinch(moveViewport, reportViewport);
 
     useImperativeHandle(
       ref,

@@ -1,15 +1,11 @@
 import type {Position} from '@dewmark/domain';
+import {clamp, type Point} from '../../utils/geometry';
 
 export const TILE_SIZE_DP = 256;
 
 /** Web Mercator is square between these latitudes, and infinite at the poles. */
 const MAX_LATITUDE = 85.051129;
 const RADIANS_PER_DEGREE = Math.PI / 180;
-
-export interface MapPoint {
-  x: number;
-  y: number;
-}
 
 export interface MapBounds {
   west: number;
@@ -18,14 +14,10 @@ export interface MapBounds {
   north: number;
 }
 
-export function clampNumber(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
-
 /** Returns the offset in dp of `position` from the north-west corner of the world at `zoom`. */
-export function projectPosition({lat, lng}: Position, zoom: number): MapPoint {
+export function projectPosition({lat, lng}: Position, zoom: number): Point {
   const worldSize = TILE_SIZE_DP * 2 ** zoom;
-  const latRadians = clampNumber(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE;
+  const latRadians = clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE;
   return {
     x: (0.5 + lng / 360) * worldSize,
     y: (0.5 - Math.asinh(Math.tan(latRadians)) / (2 * Math.PI)) * worldSize,
@@ -33,7 +25,7 @@ export function projectPosition({lat, lng}: Position, zoom: number): MapPoint {
 }
 
 /** The inverse of `projectPosition`. */
-export function unprojectPoint({x, y}: MapPoint, zoom: number): Position {
+export function unprojectPoint({x, y}: Point, zoom: number): Position {
   const worldSize = TILE_SIZE_DP * 2 ** zoom;
   return {
     lat: Math.atan(Math.sinh((0.5 - y / worldSize) * 2 * Math.PI)) / RADIANS_PER_DEGREE,

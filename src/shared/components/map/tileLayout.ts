@@ -1,4 +1,5 @@
-import type {MapSize, MapViewport} from '../../../services/platform';
+import type {MapViewport} from '../../../services/platform';
+import type {Size} from '../../utils/geometry';
 import {TILE_SIZE_DP} from './mercator';
 import type {TileSet} from './tileManifest';
 import {getViewportOrigin} from './viewport';
@@ -19,7 +20,7 @@ interface VisibleTile extends GridCell {
   hasImage: boolean;
 }
 
-function listGridCells(viewport: MapViewport, size: MapSize, z: number): GridCell[] {
+function listGridCells(viewport: MapViewport, size: Size, z: number): GridCell[] {
   const origin = getViewportOrigin(viewport, size);
   const cellSize = TILE_SIZE_DP * 2 ** (viewport.zoom - z);
   // Adjacent cells share a rounded edge, so no seam shows at a fractional zoom.
@@ -56,7 +57,7 @@ export function createTileLayout(tileSets: readonly TileSet[]) {
   const imageKeys = new Set(tileSets.flatMap(tileSet => tileSet.tileKeys));
   const baseMaxZoom = tileSets[0]?.maxZoom ?? 0;
 
-  return function listVisibleTiles(viewport: MapViewport, size: MapSize): VisibleTile[] {
+  return function listVisibleTiles(viewport: MapViewport, size: Size): VisibleTile[] {
     return (
       listTileLevels(tileSets, viewport.zoom)
         .flatMap(z => listGridCells(viewport, size, z))

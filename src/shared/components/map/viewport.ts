@@ -1,13 +1,12 @@
 import type {Position} from '@dewmark/domain';
-import type {MapSize, MapViewport} from '../../../services/platform';
+import type {MapViewport} from '../../../services/platform';
+import {clamp, type GestureStep, type Point, type Size} from '../../utils/geometry';
 import {
-  clampNumber,
   getBoundsCenter,
   getEnclosingBounds,
   projectPosition,
   unprojectPoint,
   type MapBounds,
-  type MapPoint,
 } from './mercator';
 import {getMaxZoom, MAP_BOUNDS, MIN_ZOOM} from './tileManifest';
 
@@ -23,16 +22,16 @@ interface FitOptions {
 /** Returns the nearest viewport whose centre and zoom the bundled tiles cover. */
 export function clampViewport(viewport: MapViewport): MapViewport {
   const center = {
-    lat: clampNumber(viewport.center.lat, MAP_BOUNDS.south, MAP_BOUNDS.north),
-    lng: clampNumber(viewport.center.lng, MAP_BOUNDS.west, MAP_BOUNDS.east),
+    lat: clamp(viewport.center.lat, MAP_BOUNDS.south, MAP_BOUNDS.north),
+    lng: clamp(viewport.center.lng, MAP_BOUNDS.west, MAP_BOUNDS.east),
   };
-  return {center, zoom: clampNumber(viewport.zoom, MIN_ZOOM, getMaxZoom(center))};
+  return {center, zoom: clamp(viewport.zoom, MIN_ZOOM, getMaxZoom(center))};
 }
 
 /** Returns the closest viewport that shows all `positions`, or the whole map if there are none. */
 export function fitViewport(
   positions: readonly Position[],
-  size: MapSize,
+  size: Size,
   {paddingDp = DEFAULT_FIT_PADDING_DP, maxZoom = DEFAULT_FIT_MAX_ZOOM}: FitOptions = {},
 ): MapViewport {
   const bounds = positions.length > 0 ? getEnclosingBounds(positions) : MAP_BOUNDS;
@@ -49,23 +48,16 @@ export function fitViewport(
 }
 
 /** Returns the projected point at the top left corner of the view. */
-export function getViewportOrigin({center, zoom}: MapViewport, size: MapSize): MapPoint {
+export function getViewportOrigin({center, zoom}: MapViewport, size: Size): Point {
   const {x, y} = projectPosition(center, zoom);
   return {x: x - size.width / 2, y: y - size.height / 2};
 }
 
-export function getViewportBounds(viewport: MapViewport, size: MapSize): MapBounds {
+export function getViewportBounds(viewport: MapViewport, size: Size): MapBounds {
   const {x, y} = getViewportOrigin(viewport, size);
   const northWest = unprojectPoint({x, y}, viewport.zoom);
   const southEast = unprojectPoint({x: x + size.width, y: y + size.height}, viewport.zoom);
   return {west: northWest.lng, south: southEast.lat, east: southEast.lng, north: northWest.lat};
-}
-
-/** One movement of a drag or pinch. Points are offsets in dp from the centre of the view. */
-export interface GestureStep {
-  from: MapPoint;
-  to: MapPoint;
-  scale: number;
 }
 
 /** Scales the map by `scale` and moves the position that was under `from` to `to`. */

@@ -1,5 +1,19 @@
+import {createContext, useContext, type ReactNode} from 'react';
 import {Text, type TextProps} from 'react-native';
-import {TYPOGRAPHY, useColors, type ColorName, type TextVariant} from '../../../theme';
+import {
+  LIMITED_TEXT_SCALE,
+  TYPOGRAPHY,
+  useColors,
+  type ColorName,
+  type TextVariant,
+} from '../../../theme';
+
+const MaxTextScaleContext = createContext<number | undefined>(undefined);
+
+/** Limits how far the system's text size enlarges text in a part that cannot scroll or reflow. */
+export function LimitedTextScale({children}: {children: ReactNode}) {
+  return <MaxTextScaleContext value={LIMITED_TEXT_SCALE}>{children}</MaxTextScaleContext>;
+}
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -9,10 +23,16 @@ interface AppTextProps extends TextProps {
 
 export function AppText({variant = 'body', color = 'text', align, style, ...props}: AppTextProps) {
   const colors = useColors();
+  const maxTextScale = useContext(MaxTextScaleContext);
   return (
     <Text
+      maxFontSizeMultiplier={maxTextScale}
       {...props}
       style={[TYPOGRAPHY[variant], {color: colors[color], textAlign: align}, style]}
     />
   );
+}
+
+export function Caption(props: Omit<AppTextProps, 'variant' | 'color'>) {
+  return <AppText {...props} variant="caption" color="secondaryText" />;
 }

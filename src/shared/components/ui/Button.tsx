@@ -46,6 +46,7 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles();
   const colors = useColors();
+  const isLink = variant === 'link' || variant === 'dangerLink';
   const labelColor = LABEL_COLORS[variant];
   return (
     <Touchable
@@ -56,7 +57,11 @@ export function Button({
       style={[styles.button, styles[variant], style]}>
       {isLoading && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
       {icon && !isLoading && <Icon name={icon} color={labelColor} />}
-      <AppText variant="bodyStrong" color={labelColor} style={styles.label}>
+      <AppText
+        variant="bodyStrong"
+        color={labelColor}
+        align={isLink ? 'left' : 'center'}
+        style={styles.label}>
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} color={labelColor} />}

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {createThemedStyles, RADIUS, SPACING} from '../../../theme';
-import {AppText} from './AppText';
+import {AppText, Caption} from './AppText';
 import {Touchable} from './Touchable';
 
 interface CardProps {
@@ -23,11 +23,7 @@ export function Card({title, subtitle, accessory, children, style}: CardProps) {
             <AppText role="heading" variant="heading">
               {title}
             </AppText>
-            {subtitle ? (
-              <AppText variant="caption" color="secondaryText">
-                {subtitle}
-              </AppText>
-            ) : null}
+            {subtitle ? <Caption>{subtitle}</Caption> : null}
           </View>
           {accessory}
         </View>

@@ -1,7 +1,7 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Dialog from 'react-native-dialog';
 import {createThemedStyles, RADIUS, SPACING} from '../../../theme';
-import {AppText} from './AppText';
+import {AppText, LimitedTextScale} from './AppText';
 import {Button} from './Button';
 import {MODAL_ORIENTATIONS} from './modalOrientations';
 
@@ -41,21 +41,28 @@ export function ConfirmDialog({
       blurStyle={styles.surface}
       headerStyle={styles.header}
       contentStyle={{...styles.surface, ...styles.content, width}}>
-      <AppText role="heading" variant="heading">
-        {title}
-      </AppText>
-      <AppText color="secondaryText" style={styles.message}>
-        {message}
-      </AppText>
-      <View style={styles.buttons}>
-        <Button label={cancelLabel} variant="secondary" onPress={onCancel} style={styles.button} />
-        <Button
-          label={confirmLabel}
-          variant={isDestructive ? 'danger' : 'primary'}
-          onPress={onConfirm}
-          style={styles.button}
-        />
-      </View>
+      <LimitedTextScale>
+        <AppText role="heading" variant="heading">
+          {title}
+        </AppText>
+        <AppText color="secondaryText" style={styles.message}>
+          {message}
+        </AppText>
+        <View style={styles.buttons}>
+          <Button
+            label={cancelLabel}
+            variant="secondary"
+            onPress={onCancel}
+            style={styles.button}
+          />
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            onPress={onConfirm}
+            style={styles.button}
+          />
+        </View>
+      </LimitedTextScale>
     </Dialog.Container>
   );
 }

@@ -1,8 +1,11 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {SPACING, TOUCH_TARGET_SIZE} from '../../../theme';
-import {AppText} from './AppText';
+import {AppText, Caption} from './AppText';
 import {Touchable} from './Touchable';
+
+/** `trailing` wraps under a title that would be narrower than this at the default text size. */
+const MIN_TITLE_WIDTH = 90;
 
 interface ListRowProps {
   title: string;
@@ -21,16 +24,13 @@ export function ListRow({
   role = 'button',
   onPress,
 }: ListRowProps) {
+  const minWidth = MIN_TITLE_WIDTH * useWindowDimensions().fontScale;
   const content = (
     <>
       {leading}
-      <View style={styles.titles}>
+      <View style={[styles.titles, {minWidth}]}>
         <AppText variant="bodyStrong">{title}</AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="secondaryText">
-            {subtitle}
-          </AppText>
-        ) : null}
+        {subtitle ? <Caption>{subtitle}</Caption> : null}
       </View>
       {trailing}
     </>
@@ -45,6 +45,14 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: {minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
-  titles: {flex: 1, minWidth: '35%'},
+  row: {
+    minHeight: TOUCH_TARGET_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+  },
+  titles: {flex: 1},
 });

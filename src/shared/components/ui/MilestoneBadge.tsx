@@ -2,7 +2,7 @@ import type {ClockBadge, MilestoneKind, MilestoneState} from '@dewmark/domain';
 import {Badge} from './Badge';
 import type {IconName} from './Icon';
 
-export const MILESTONE_STATE_ICONS: Record<MilestoneState, IconName> = {
+const MILESTONE_STATE_ICONS: Record<MilestoneState, IconName> = {
   pending: 'checkmark-circle',
   dueSoon: 'time',
   overdue: 'alert-circle',

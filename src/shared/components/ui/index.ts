@@ -5,6 +5,7 @@ export * from './BrandMark';
 export * from './Button';
 export * from './Card';
 export * from './ConfirmDialog';
+export * from './DescribedFields';
 export * from './DetailRow';
 export * from './Divider';
 export * from './EmptyState';

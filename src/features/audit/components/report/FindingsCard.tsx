@@ -1,9 +1,15 @@
 import type {DescribedItem, SurveyRecord} from '@dewmark/domain';
 import {StyleSheet, View} from 'react-native';
 import {Row} from '../../../../shared/components/layout';
-import {AppText, Card, Divider, IconCircle} from '../../../../shared/components/ui';
+import {
+  AppText,
+  Caption,
+  Card,
+  DescribedFields,
+  Divider,
+  IconCircle,
+} from '../../../../shared/components/ui';
 import {TYPOGRAPHY} from '../../../../theme';
-import {DescribedFields} from '../../../capture';
 
 function listMetrics({rooms, readings, photos}: SurveyRecord) {
   const mouldyRooms = rooms.filter(room => room.observations.some(({mould}) => mould));
@@ -50,9 +56,7 @@ export function FindingsCard({title, record, conclusion}: FindingsCardProps) {
             <AppText color="secondaryText" style={styles.metricValue}>
               <AppText variant="metric">{count}</AppText> of {total}
             </AppText>
-            <AppText variant="caption" color="secondaryText">
-              {label}
-            </AppText>
+            <Caption>{label}</Caption>
           </View>
         ))}
       </Row>

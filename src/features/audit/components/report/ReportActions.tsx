@@ -1,11 +1,10 @@
 import {CASE_EVENT_ACTION_LABELS, isMilestoneOpen} from '@dewmark/domain';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
-import {getUserMessage, type SurveyDetail} from '../../../../services/session';
+import type {SurveyDetail} from '../../../../services/session';
 import {ActionBar, Row} from '../../../../shared/components/layout';
-import {Button, useShowToast} from '../../../../shared/components/ui';
-import {useLayoutSize, useSession} from '../../../../shared/hooks';
-import {useGuardedSave} from '../../../casework';
+import {Button} from '../../../../shared/components/ui';
+import {useGuardedSave, useLayoutSize, useSession, useShowError} from '../../../../shared/hooks';
 import {useOpenReport} from '../../hooks/useOpenReport';
 import type {SurveyProps} from '../SurveyLoader';
 
@@ -13,12 +12,12 @@ import type {SurveyProps} from '../SurveyLoader';
 function useEditAction(survey: SurveyDetail, pendingCorrection: SurveyDetail | undefined) {
   const navigation = useNavigation();
   const session = useSession();
-  const showToast = useShowToast();
+  const showError = useShowError();
   const openReport = useOpenReport();
   const surveyId = survey.id;
   const {startSave: returnToDraft} = useGuardedSave(session.surveys.returnToDraft, {
     onSuccess: () => navigation.dispatch(StackActions.replace('SurveyWizard', {surveyId})),
-    onError: error => showToast({message: getUserMessage(error)}),
+    onError: showError,
   });
 
   if (survey.status === 'finalised' || survey.status === 'sealFailed') {

@@ -3,7 +3,7 @@ import type {FlashListRef} from '@shopify/flash-list';
 import {useMemo, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Stack} from '../../../../shared/components/layout';
-import {AppText} from '../../../../shared/components/ui';
+import {Caption} from '../../../../shared/components/ui';
 import {SPACING} from '../../../../theme';
 import {PhotoViewer} from '../../../capture';
 import {buildReportRows, getPhotoSubjects, type ReportRow} from '../../reportRows';
@@ -61,9 +61,7 @@ export function ReportBody({survey, caseDetail}: SurveyProps) {
         footer={
           <Stack gap="lg" style={styles.footer}>
             <SealCard survey={survey} />
-            <AppText variant="caption" color="secondaryText">
-              {INDEPENDENCE_STATEMENT}
-            </AppText>
+            <Caption>{INDEPENDENCE_STATEMENT}</Caption>
           </Stack>
         }
       />

@@ -6,8 +6,7 @@ import {
   type DescribedField,
 } from '@dewmark/domain';
 import type {SurveyDetail} from '../../../../services/session';
-import {Card} from '../../../../shared/components/ui';
-import {DescribedFields} from '../../../capture';
+import {Card, DescribedFields} from '../../../../shared/components/ui';
 import {useHeldEntries} from '../../hooks/useHeldEntries';
 
 function describeSeal(

@@ -1,10 +1,10 @@
 import {getFullItemTitle} from '@dewmark/domain';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Row, Stack} from '../../../../shared/components/layout';
-import {AppText, Badge} from '../../../../shared/components/ui';
+import {AppText, Badge, Caption, DescribedFields} from '../../../../shared/components/ui';
 import {useLayoutSize, type LayoutSize} from '../../../../shared/hooks';
 import {createThemedStyles, RADIUS, SPACING} from '../../../../theme';
-import {DescribedFields, PhotoThumbnail} from '../../../capture';
+import {PhotoThumbnail} from '../../../capture';
 import type {ItemRow} from '../../reportRows';
 
 const COLUMN_COUNTS: Record<LayoutSize, number> = {compact: 2, medium: 3, wide: 4};
@@ -17,11 +17,7 @@ export function SectionHeading({title, note}: {title: string; note: string | nul
       <AppText role="heading" variant="heading">
         {title}
       </AppText>
-      {note ? (
-        <AppText variant="caption" color="secondaryText">
-          {note}
-        </AppText>
-      ) : null}
+      {note ? <Caption>{note}</Caption> : null}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import {formatActor, formatDateTime, formatSurveyCounts} from '@dewmark/domain';
 import {useNavigation} from '@react-navigation/native';
 import {Stack} from '../../../../shared/components/layout';
-import {AppText, Button, Card} from '../../../../shared/components/ui';
+import {AppText, Button, Caption, Card} from '../../../../shared/components/ui';
 import {LinkRow} from '../LinkRow';
 import type {SurveyProps} from '../SurveyLoader';
 import {ReviewBanner, ReviewButtons} from '../SurveyReview';
@@ -15,12 +15,8 @@ export function StatusCard({survey, caseDetail}: SurveyProps) {
     <Card title={`Version ${version}`} accessory={<SurveyStatusBadge status={status} />}>
       <Stack gap="none">
         <AppText variant="bodyMedium">{formatActor(createdBy)}</AppText>
-        <AppText variant="caption" color="secondaryText">
-          Finalised {formatDateTime(record.finalisedAt ?? record.startedAt)}
-        </AppText>
-        <AppText variant="caption" color="secondaryText">
-          {formatSurveyCounts(record)}
-        </AppText>
+        <Caption>Finalised {formatDateTime(record.finalisedAt ?? record.startedAt)}</Caption>
+        <Caption>{formatSurveyCounts(record)}</Caption>
       </Stack>
       <StatusBanner survey={survey} caseDetail={caseDetail} />
       <CorrectionReason survey={survey} />

@@ -1,7 +1,7 @@
 import {type ActivityEntry} from '@dewmark/domain';
 import {StyleSheet} from 'react-native';
 import {Row, Stack} from '../../../../shared/components/layout';
-import {AppText, Badge, Banner, Card} from '../../../../shared/components/ui';
+import {AppText, Badge, Banner, Caption, Card} from '../../../../shared/components/ui';
 import {PhotoStrip} from '../../../capture';
 import {ChangeList} from './ChangeList';
 
@@ -23,9 +23,7 @@ export function ActivityDetails({caseId, entry}: {caseId: string; entry: Activit
             <Badge key={flag.label} {...flag} />
           ))}
         </Row>
-        <AppText variant="caption" color="secondaryText">
-          {byline}
-        </AppText>
+        <Caption>{byline}</Caption>
       </Stack>
       {detail ? <AppText color={color}>{detail}</AppText> : null}
       {photo && <PhotoStrip caseId={caseId} photos={[photo]} />}

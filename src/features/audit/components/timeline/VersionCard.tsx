@@ -9,7 +9,15 @@ import {
 import {Platform, StyleSheet} from 'react-native';
 import type {SurveyDetail} from '../../../../services/session';
 import {Row, Stack} from '../../../../shared/components/layout';
-import {AppText, Badge, Button, Card, Divider, Icon} from '../../../../shared/components/ui';
+import {
+  AppText,
+  Badge,
+  Button,
+  Caption,
+  Card,
+  Divider,
+  Icon,
+} from '../../../../shared/components/ui';
 import {useOpenReport} from '../../hooks/useOpenReport';
 import {LinkRow} from '../LinkRow';
 import {CorrectionReason, ParentLink, SurveyStatusBadge} from '../VersionParts';
@@ -25,9 +33,7 @@ function VersionBadge({survey: {status, isNewestVersion}}: {survey: SurveyDetail
 function ShortHash({label, hash}: {label: string; hash: string}) {
   return (
     <Row wrap accessible style={styles.shrinking}>
-      <AppText variant="caption" color="secondaryText">
-        {label}
-      </AppText>
+      <Caption>{label}</Caption>
       <AppText variant="caption" style={styles.hash}>
         {formatShortHash(hash)}
       </AppText>
@@ -40,9 +46,7 @@ function SealHashes({sealHash, prevSealHash}: {sealHash: string; prevSealHash: s
     <Row wrap>
       <ShortHash label="Seal" hash={sealHash} />
       {prevSealHash === null ? (
-        <AppText variant="caption" color="secondaryText">
-          First seal for this property
-        </AppText>
+        <Caption>First seal for this property</Caption>
       ) : (
         <>
           <Icon name="link" size={16} color="secondaryText" />
@@ -65,12 +69,8 @@ export function VersionCard({entry: {at, survey, changes}}: {entry: VersionEntry
             variant="heading">{`Version ${version} ${sealHash === null ? 'finalised' : 'sealed'}`}</AppText>
           <VersionBadge survey={survey} />
         </Row>
-        <AppText variant="caption" color="secondaryText">
-          {joinLabelParts(formatDateTime(at), formatActor(createdBy))}
-        </AppText>
-        <AppText variant="caption" color="secondaryText">
-          {formatSurveyCounts(record)}
-        </AppText>
+        <Caption>{joinLabelParts(formatDateTime(at), formatActor(createdBy))}</Caption>
+        <Caption>{formatSurveyCounts(record)}</Caption>
       </Stack>
       <CorrectionReason survey={survey} />
       {changes?.length === 0 && <AppText color="secondaryText">No values were changed.</AppText>}

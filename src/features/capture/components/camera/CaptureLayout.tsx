@@ -3,6 +3,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Stack} from '../../../../shared/components/layout';
 import {Banner} from '../../../../shared/components/ui';
+import {useIsShortWindow} from '../../../../shared/hooks';
 import {SPACING} from '../../../../theme';
 
 const MAX_CONTENT_WIDTH = 560;
@@ -12,15 +13,16 @@ interface CaptureLayoutProps {
   media: ReactNode;
   warnings?: ReactNode;
   errorMessage: string | null;
-  /** The controls under `media`. */
+  /** The controls: under `media`, or beside it in a short window. */
   children: ReactNode;
 }
 
 export function CaptureLayout({media, warnings, errorMessage, children}: CaptureLayoutProps) {
+  const isShort = useIsShortWindow();
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
   return (
-    <>
-      <View style={styles.stage}>
+    <View style={[styles.fill, isShort && styles.row]}>
+      <View style={styles.fill}>
         <View style={StyleSheet.absoluteFill}>{media}</View>
         <ScrollView style={[styles.content, styles.banners]}>
           <Stack gap="sm">
@@ -29,15 +31,16 @@ export function CaptureLayout({media, warnings, errorMessage, children}: Capture
           </Stack>
         </ScrollView>
       </View>
-      <Stack gap="lg" style={[styles.content, {paddingBottom}]}>
+      <Stack gap="lg" style={[styles.content, isShort && styles.sideControls, {paddingBottom}]}>
         {children}
       </Stack>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: {flex: 1},
+  fill: {flex: 1},
+  row: {flexDirection: 'row'},
   content: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
@@ -45,5 +48,6 @@ const styles = StyleSheet.create({
     marginTop: SPACING.lg,
     paddingHorizontal: SPACING.lg,
   },
+  sideControls: {width: '40%', justifyContent: 'center'},
   banners: {flexGrow: 0},
 });

@@ -1,13 +1,12 @@
 import {
   getKeys,
   isDeepEqual,
-  LIMITS,
   MARKUP_SHAPE_LABELS,
   type MarkupShapeType,
   type Photo,
 } from '@dewmark/domain';
 import {useState} from 'react';
-import {Chip, Field, TextField} from '../../../../shared/components/form';
+import {Chip, Field, NoteField} from '../../../../shared/components/form';
 import {Row} from '../../../../shared/components/layout';
 import {Button, ConfirmDialog, IconButton, type IconName} from '../../../../shared/components/ui';
 import type {PhotoAnnotation} from '../../markup';
@@ -80,11 +79,9 @@ export function MarkupEditor({caseId, photo, onSave, onClose}: MarkupEditorProps
             ))}
           </Row>
         </Field>
-        <TextField
+        <NoteField
           label="Caption"
           placeholder="What does this photo show?"
-          multiline
-          maxLength={LIMITS.noteLength}
           value={caption}
           onChangeText={setCaption}
         />

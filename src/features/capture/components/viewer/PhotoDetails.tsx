@@ -1,7 +1,6 @@
 import {describePhoto, type Photo} from '@dewmark/domain';
 import {Row} from '../../../../shared/components/layout';
-import {AppText} from '../../../../shared/components/ui';
-import {DescribedFields} from '../DescribedFields';
+import {AppText, DescribedFields} from '../../../../shared/components/ui';
 import {GpsStatusBadge} from '../GpsStatus';
 
 export function PhotoDetails({photo, subject}: {photo: Photo; subject?: string | null}) {

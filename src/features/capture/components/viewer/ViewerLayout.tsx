@@ -31,6 +31,7 @@ export function ViewerLayout({stage, children, footer}: ViewerLayoutProps) {
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
+          style={!isLandscape && styles.bottomScrollView}
           contentContainerStyle={styles.content}>
           <FocusOrderProvider>{children}</FocusOrderProvider>
         </ScrollView>
@@ -52,6 +53,7 @@ const useStyles = createThemedStyles(colors =>
     panel: {backgroundColor: colors.surface, borderTopLeftRadius: RADIUS.sheet},
     sidePanel: {width: SIDE_PANEL_WIDTH, marginLeft: SPACING.lg},
     bottomPanel: {maxHeight: '50%', borderTopRightRadius: RADIUS.sheet},
+    bottomScrollView: {flexGrow: 0},
     content: {padding: SPACING.lg, gap: SPACING.md},
     footer: {
       paddingHorizontal: SPACING.lg,

@@ -1,12 +1,11 @@
 import {CASE_EVENT_ACTION_LABELS} from '@dewmark/domain';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {ActionBar, Row} from '../../../../shared/components/layout';
+import {ActionBar, ActionSheet, Row} from '../../../../shared/components/layout';
 import {Button} from '../../../../shared/components/ui';
 import {useLayoutSize} from '../../../../shared/hooks';
 import {SPACING} from '../../../../theme';
 import type {CaseSectionProps} from '../../hooks/useCaseActions';
-import {ActionSheet} from './ActionSheet';
 import {buildEventActions, MILESTONE_MENU} from './eventMenus';
 import {ViewAuditButton} from './ViewAuditButton';
 

@@ -10,7 +10,7 @@ import {
 import {StyleSheet} from 'react-native';
 import {SwitchField} from '../../../../shared/components/form';
 import {Row, Stack} from '../../../../shared/components/layout';
-import {AppText, Badge, type IconName} from '../../../../shared/components/ui';
+import {AppText, Badge, Caption, type IconName} from '../../../../shared/components/ui';
 import {useLayoutSize} from '../../../../shared/hooks';
 import {SPACING} from '../../../../theme';
 import type {CaseSectionProps} from '../../hooks/useCaseActions';
@@ -43,9 +43,9 @@ export function CaseHeading({input: {caseRecord}, actions}: CaseSectionProps) {
       <Row wrap align="flex-start">
         <Stack gap="xs" style={styles.titles}>
           {!isCompact && title}
-          <AppText selectable variant="caption" color="secondaryText">
+          <Caption selectable>
             {isCompact ? captions.join('\n').trim() : joinLabelParts(...captions)}
-          </AppText>
+          </Caption>
         </Stack>
         <SwitchField
           label="Emergency"

@@ -2,12 +2,11 @@ import {listApplicableLetterTypes} from '@dewmark/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {Row} from '../../../../shared/components/layout';
+import {ActionSheet, Row, type SheetAction} from '../../../../shared/components/layout';
 import {Button} from '../../../../shared/components/ui';
 import {SPACING} from '../../../../theme';
 import {useCallPhone} from '../../../casework';
 import type {CaseSectionProps} from '../../hooks/useCaseActions';
-import {ActionSheet, type SheetAction} from './ActionSheet';
 import {buildEventActions, MORE_MENU} from './eventMenus';
 
 export function QuickActions({input, actions}: CaseSectionProps) {

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Row, Stack} from '../../../../shared/components/layout';
-import {AppText} from '../../../../shared/components/ui';
+import {AppText, Caption} from '../../../../shared/components/ui';
 import {SPACING, TOUCH_TARGET_SIZE} from '../../../../theme';
 
 const MAX_LINE_COUNT = 4;
@@ -26,9 +26,7 @@ export function StatusRow({title, caption, note, leading, badge}: StatusRowProps
           </AppText>
           {badge}
         </Row>
-        <AppText variant="caption" color="secondaryText" numberOfLines={MAX_LINE_COUNT}>
-          {caption}
-        </AppText>
+        <Caption numberOfLines={MAX_LINE_COUNT}>{caption}</Caption>
         {note ? (
           <AppText variant="label" numberOfLines={MAX_LINE_COUNT}>
             {note}

@@ -1,10 +1,4 @@
-import {
-  convertToLondonDate,
-  formatCount,
-  formatShortDate,
-  joinLabelParts,
-  type SurveyRecord,
-} from '@dewmark/domain';
+import {convertToLondonDate, formatShortDate, formatSurveyCounts} from '@dewmark/domain';
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import type {SurveyDetail} from '../../../../services/session';
@@ -12,14 +6,6 @@ import {AppText, Touchable} from '../../../../shared/components/ui';
 import {createThemedStyles, RADIUS} from '../../../../theme';
 import {SurveyStatusBadge} from '../../../audit';
 import {StatusRow} from './StatusRow';
-
-function describeContents({rooms, readings, photos}: SurveyRecord): string {
-  return joinLabelParts(
-    formatCount(rooms.length, 'room'),
-    formatCount(readings.length, 'reading'),
-    formatCount(photos.length, 'photo'),
-  );
-}
 
 export function SurveyRow({survey: {id, version, status, record}}: {survey: SurveyDetail}) {
   const styles = useStyles();
@@ -30,7 +16,7 @@ export function SurveyRow({survey: {id, version, status, record}}: {survey: Surv
     <Touchable onPress={() => navigation.navigate(routeName, {surveyId: id})}>
       <StatusRow
         title={record.parentId === null ? `Survey of ${startDate}` : 'Correction'}
-        caption={record.correctionReason ?? describeContents(record)}
+        caption={record.correctionReason ?? formatSurveyCounts(record)}
         leading={
           <View style={styles.versionChip}>
             <AppText variant="captionStrong" color="neutral">{`v${version}`}</AppText>

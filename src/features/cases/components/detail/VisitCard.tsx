@@ -1,9 +1,9 @@
 import {formatShortDateTime, type CaseRecord} from '@dewmark/domain';
 import {useNavigation} from '@react-navigation/native';
+import {SelectField} from '../../../../shared/components/form';
 import {Card, DetailRow, IconCircle, ListRow, useShowToast} from '../../../../shared/components/ui';
-import {useSession} from '../../../../shared/hooks';
+import {useGuardedSave, useSession} from '../../../../shared/hooks';
 import {useAccount} from '../../../auth';
-import {SelectField, useGuardedSave} from '../../../casework';
 import {buildAssigneeOptions} from '../../assignees';
 
 function AssigneeField({caseRecord}: {caseRecord: CaseRecord}) {

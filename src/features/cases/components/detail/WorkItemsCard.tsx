@@ -9,7 +9,7 @@ import {
   type WorkStatus,
 } from '@dewmark/domain';
 import {Row, Stack} from '../../../../shared/components/layout';
-import {AppText, Badge, Card, DividedList, Icon, Touchable} from '../../../../shared/components/ui';
+import {Badge, Caption, Card, DividedList, Icon, Touchable} from '../../../../shared/components/ui';
 import type {Tone} from '../../../../theme';
 import {PhotoStrip} from '../../../capture';
 import type {CaseSectionProps} from '../../hooks/useCaseActions';
@@ -45,11 +45,11 @@ export function WorkItemsCard({input, actions}: CaseSectionProps) {
     <Card
       title="Work"
       accessory={
-        <AppText variant="caption" color="secondaryText">
+        <Caption>
           {outstandingCount > 0
             ? `${outstandingCount} of ${workItems.length} outstanding`
             : 'Nothing outstanding'}
-        </AppText>
+        </Caption>
       }>
       <DividedList>
         {workItems.map(item => (

@@ -1,7 +1,7 @@
 import {CASE_EVENT_ACTION_LABELS, type CaseEventType} from '@dewmark/domain';
+import type {SheetAction} from '../../../../shared/components/layout';
 import type {IconName} from '../../../../shared/components/ui';
 import type {CaseActions} from '../../hooks/useCaseActions';
-import type {SheetAction} from './ActionSheet';
 
 type EventMenu = readonly {type: CaseEventType; icon: IconName; description: string}[];
 

@@ -1,7 +1,8 @@
 import type {CaseRecord} from '@dewmark/domain';
 import type {ReactNode} from 'react';
+import {FormLayout} from '../../../../shared/components/form';
 import {TwoColumns} from '../../../../shared/components/layout';
-import {FormLayout, useGuardedSave} from '../../../casework';
+import {useGuardedSave} from '../../../../shared/hooks';
 import {useCaseForm} from '../../hooks/useCaseForm';
 import {HouseholdSection} from './HouseholdSection';
 import {PropertySection} from './PropertySection';

@@ -29,7 +29,7 @@ export function PropertySection({form, isUprnFixed}: {form: CaseFormState; isUpr
         name="address"
         rules={{onChange: () => setSearchedField('address')}}
         label="Address"
-        placeholder="Number and street, town, postcode"
+        placeholder="Street, town, postcode"
         autoCapitalize="words"
         autoCorrect={false}
       />

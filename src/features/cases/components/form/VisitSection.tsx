@@ -1,8 +1,7 @@
 import {Controller} from 'react-hook-form';
-import {DateTimeField} from '../../../../shared/components/form';
+import {DateTimeField, SelectField} from '../../../../shared/components/form';
 import {Card} from '../../../../shared/components/ui';
 import {useAccount} from '../../../auth';
-import {SelectField} from '../../../casework';
 import {buildAssigneeOptions} from '../../assignees';
 import type {CaseFormState} from '../../hooks/useCaseForm';
 

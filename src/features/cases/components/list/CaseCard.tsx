@@ -10,7 +10,13 @@ import {
 import {StyleSheet} from 'react-native';
 import type {CaseRow} from '../../../../services/session';
 import {Row} from '../../../../shared/components/layout';
-import {AppText, Badge, MilestoneBadge, SelectableCard} from '../../../../shared/components/ui';
+import {
+  AppText,
+  Badge,
+  Caption,
+  MilestoneBadge,
+  SelectableCard,
+} from '../../../../shared/components/ui';
 import {useAccount} from '../../../auth';
 import {SyncIcon} from './SyncIcon';
 
@@ -35,9 +41,9 @@ export function CaseCard({caseRow, now, isSelected, onOpenCase}: CaseCardProps) 
         </AppText>
         <SyncIcon syncState={caseRow.syncState} />
       </Row>
-      <AppText variant="caption" color="secondaryText" numberOfLines={2}>
+      <Caption numberOfLines={2}>
         {joinLabelParts(`UPRN ${uprn}`, formatHazardTypes(hazardTypes))}
-      </AppText>
+      </Caption>
       {user.role !== 'surveyor' && (
         <AppText variant="label" color={assignee ? 'secondaryText' : 'info'} numberOfLines={1}>
           {assignee?.displayName ?? 'Unassigned'}

@@ -3,7 +3,13 @@ import {useEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {CaseRow} from '../../../../services/session';
 import {Stack} from '../../../../shared/components/layout';
-import {useContentInsets, useLayoutSize, useSession} from '../../../../shared/hooks';
+import {Divider, LimitedTextScale} from '../../../../shared/components/ui';
+import {
+  useContentInsets,
+  useIsShortWindow,
+  useLayoutSize,
+  useSession,
+} from '../../../../shared/hooks';
 import {SPACING} from '../../../../theme';
 import {SyncWarnings} from '../../../sync';
 import type {CaseListState} from '../../hooks/useCaseList';
@@ -22,7 +28,10 @@ interface CaseListProps {
 
 export function CaseList({list, selectedCaseId, onOpenCase}: CaseListProps) {
   const session = useSession();
-  const columnCount = useLayoutSize() === 'medium' ? 2 : 1;
+  const layoutSize = useLayoutSize();
+  const areFiltersPinned = !useIsShortWindow() && layoutSize !== 'compact';
+  const columnCount = layoutSize === 'medium' ? 2 : 1;
+  const paddingTop = areFiltersPinned ? SPACING.xs : SPACING.lg;
   const paddingBottom = useContentInsets().bottom + SPACING.lg;
   const [isRefreshing, setIsRefreshing] = useState(false);
   const listRef = useRef<FlashListRef<CaseRow>>(null);
@@ -39,46 +48,59 @@ export function CaseList({list, selectedCaseId, onOpenCase}: CaseListProps) {
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      data={list.rows}
-      keyExtractor={caseRow => caseRow.id}
-      numColumns={columnCount}
-      renderItem={({item}) => (
-        <View style={[styles.cell, styles.rowCell]}>
-          <CaseCard
-            caseRow={item}
-            now={list.now}
-            isSelected={item.id === selectedCaseId}
-            onOpenCase={onOpenCase}
-          />
-        </View>
+    <>
+      {areFiltersPinned && (
+        <>
+          <Stack style={styles.pinnedFilters}>
+            <LimitedTextScale>
+              <CaseFilters list={list} />
+            </LimitedTextScale>
+          </Stack>
+          <Divider />
+        </>
       )}
-      ListHeaderComponent={
-        <Stack style={styles.cell}>
-          <SyncWarnings />
-          <CaseFilters list={list} />
-        </Stack>
-      }
-      ListEmptyComponent={
-        <View style={[styles.cell, styles.emptyCell]}>
-          <EmptyCaseList list={list} />
-        </View>
-      }
-      refreshing={isRefreshing}
-      onRefresh={refreshCases}
-      onEndReached={list.loadNextPage}
-      // A new emergency is inserted first, and must not be placed above the visible rows.
-      maintainVisibleContentPosition={{disabled: true}}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{...styles.content, paddingBottom}}
-    />
+      <FlashList
+        ref={listRef}
+        data={list.rows}
+        keyExtractor={caseRow => caseRow.id}
+        numColumns={columnCount}
+        renderItem={({item}) => (
+          <View style={[styles.cell, styles.rowCell]}>
+            <CaseCard
+              caseRow={item}
+              now={list.now}
+              isSelected={item.id === selectedCaseId}
+              onOpenCase={onOpenCase}
+            />
+          </View>
+        )}
+        ListHeaderComponent={
+          <Stack style={styles.cell}>
+            {' '}
+            <SyncWarnings /> {!areFiltersPinned && <CaseFilters list={list} />}
+          </Stack>
+        }
+        ListEmptyComponent={
+          <View style={[styles.cell, styles.emptyCell]}>
+            <EmptyCaseList list={list} />
+          </View>
+        }
+        refreshing={isRefreshing}
+        onRefresh={refreshCases}
+        onEndReached={list.loadNextPage}
+        // A new emergency is inserted first, and must not be placed above the visible rows.
+        maintainVisibleContentPosition={{disabled: true}}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{...styles.content, paddingTop, paddingBottom}}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {paddingTop: SPACING.lg, paddingHorizontal: SPACING.lg - CELL_PADDING},
+  pinnedFilters: {padding: SPACING.lg, paddingBottom: SPACING.md},
+  content: {paddingHorizontal: SPACING.lg - CELL_PADDING},
   cell: {paddingHorizontal: CELL_PADDING},
   rowCell: {flexGrow: 1, paddingTop: SPACING.md},
   emptyCell: {minHeight: 340, paddingTop: SPACING.md},

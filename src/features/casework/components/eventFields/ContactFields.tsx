@@ -6,7 +6,7 @@ import {
   SUMMARY_METHOD_LABELS,
 } from '@dewmark/domain';
 import {buildOptions, ChoiceField} from '../../../../shared/components/form';
-import {NoteField} from './NoteFields';
+import {EventNoteField} from './NoteFields';
 import type {EventFieldsProps} from './types';
 
 const NO_ACCESS_OPTIONS = NO_ACCESS_RESULTS.map(value => ({
@@ -34,7 +34,7 @@ export function ContactFields(props: EventFieldsProps<'accessAttempted' | 'conta
         onChange={result => onChange({...draft, result})}
       />
       {occurredAtField}
-      <NoteField {...props} />
+      <EventNoteField {...props} />
     </>
   );
 }
@@ -50,7 +50,7 @@ export function AccommodationFields(props: EventFieldsProps<'accommodationOffere
         onChange={response => onChange({...draft, response})}
       />
       {occurredAtField}
-      <NoteField {...props} label="What was offered (optional)" />
+      <EventNoteField {...props} label="What was offered (optional)" />
     </>
   );
 }

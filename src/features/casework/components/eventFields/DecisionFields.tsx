@@ -12,10 +12,9 @@ import {
   MILESTONE_BASIS_LABELS,
   MILESTONE_LABELS,
 } from '@dewmark/domain';
-import {buildOptions, ChoiceField} from '../../../../shared/components/form';
+import {buildOptions, ChoiceField, SelectField} from '../../../../shared/components/form';
 import {Banner} from '../../../../shared/components/ui';
 import {useAccount} from '../../../auth';
-import {SelectField} from '../fields/SelectField';
 import {ReasonField} from './NoteFields';
 import type {EventFieldsProps} from './types';
 

@@ -8,7 +8,7 @@ import {ChoiceField} from '../../../../shared/components/form';
 import {Banner} from '../../../../shared/components/ui';
 import {useSyncSummary} from '../../../sync';
 import {UnsentEmergencyBanner} from '../UnsentEmergencyBanner';
-import {NoteField} from './NoteFields';
+import {EventNoteField} from './NoteFields';
 import type {EventFieldsProps} from './types';
 
 const FOUND_LATER_OPTION = {value: true, label: 'Found later'};
@@ -41,7 +41,7 @@ export function EmergencyActionFields(props: EventFieldsProps<'emergencyActionCo
   return (
     <>
       {props.occurredAtField}
-      <NoteField {...props} label="What was found and done (optional)" />
+      <EventNoteField {...props} label="What was found and done (optional)" />
       {companion && (
         <Banner
           tone="info"

@@ -3,7 +3,7 @@ import {AccommodationFields, ContactFields, SummaryFields} from './ContactFields
 import {ClosureFields, VoidFields, WaiverFields} from './DecisionFields';
 import {EmergencyActionFields, EmergencyRaisedFields} from './EmergencyFields';
 import {InvestigationFields} from './InvestigationFields';
-import {CommentField, NoteField, ReasonField} from './NoteFields';
+import {CommentField, EventNoteField, ReasonField} from './NoteFields';
 import type {EventFieldsProps} from './types';
 import {WorkProgressFields} from './WorkProgressFields';
 
@@ -40,7 +40,7 @@ export function EventFields({draft, ...props}: EventFieldsProps<CaseEventType>) 
       return (
         <>
           {props.occurredAtField}
-          <NoteField draft={draft} {...props} />
+          <EventNoteField draft={draft} {...props} />
         </>
       );
   }

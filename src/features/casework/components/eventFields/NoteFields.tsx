@@ -6,7 +6,7 @@ type PropsWithField<Field extends string> = EventFieldsProps<
   Extract<EventDraft, Record<Field, string>>['type']
 >;
 
-export function NoteField({
+export function EventNoteField({
   label = 'Note (optional)',
   draft,
   errors,

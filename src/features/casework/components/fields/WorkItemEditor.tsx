@@ -1,6 +1,6 @@
 import type {WorkItem} from '@dewmark/domain';
 import {useState} from 'react';
-import {DateField} from '../../../../shared/components/form';
+import {DateField, FieldRow, MIN_DATE_FIELD_WIDTH} from '../../../../shared/components/form';
 import {Row, Stack} from '../../../../shared/components/layout';
 import {IconButton, ListRow} from '../../../../shared/components/ui';
 import {describeWork, WorkItemFields} from './WorkItemFields';
@@ -48,22 +48,20 @@ export function WorkItemEditor({workItem, getError, onChange, onRemove}: WorkIte
           onChange={onChange}
         />
       )}
-      <Row gap="md" align="flex-start">
+      <FieldRow minFieldWidth={MIN_DATE_FIELD_WIDTH}>
         <DateField
-          flex={1}
           label="Target start"
           value={workItem.targetStartDate}
           error={getError('targetStartDate')}
           onChange={targetStartDate => onChange({targetStartDate})}
         />
         <DateField
-          flex={1}
           label="Target finish"
           value={workItem.targetFinishDate}
           error={getError('targetFinishDate')}
           onChange={targetFinishDate => onChange({targetFinishDate})}
         />
-      </Row>
+      </FieldRow>
     </Stack>
   );
 }

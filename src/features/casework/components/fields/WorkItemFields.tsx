@@ -5,9 +5,14 @@ import {
   WORK_KIND_LABELS,
   type WorkSuggestion,
 } from '@dewmark/domain';
-import {buildOptions, ChoiceField, TextField} from '../../../../shared/components/form';
+import {
+  buildOptions,
+  ChoiceField,
+  NoteField,
+  SelectField,
+  TextField,
+} from '../../../../shared/components/form';
 import {Row} from '../../../../shared/components/layout';
-import {SelectField} from './SelectField';
 
 const WHOLE_HOME_LABEL = 'Whole home';
 const KIND_OPTIONS = buildOptions(WORK_KIND_LABELS);
@@ -42,11 +47,9 @@ export function WorkItemFields({
 }: WorkItemFieldsProps) {
   return (
     <>
-      <TextField
-        multiline
+      <NoteField
         label="Work needed"
         value={workItem.description}
-        maxLength={LIMITS.noteLength}
         error={descriptionError}
         onChangeText={description => onChange({description})}
       />

@@ -2,7 +2,7 @@ import type {Letter, LetterSection} from '@dewmark/domain';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Row, Stack} from '../../../../shared/components/layout';
-import {AppText, Card, Divider} from '../../../../shared/components/ui';
+import {AppText, Caption, Card, Divider} from '../../../../shared/components/ui';
 import {useLayoutSize} from '../../../../shared/hooks';
 import {SPACING} from '../../../../theme';
 
@@ -41,9 +41,7 @@ export function LetterPreview({letter}: {letter: Letter}) {
         <AppText variant="title" color="brand">
           {letter.senderName}
         </AppText>
-        <AppText variant="caption" color="secondaryText">
-          {`${letter.date}\n${letter.reference}`}
-        </AppText>
+        <Caption>{`${letter.date}\n${letter.reference}`}</Caption>
       </Stack>
       <Divider />
       <AppText>{letter.recipientLines.join('\n')}</AppText>

@@ -1,5 +1,5 @@
-import {LIMITS, type NoticeOptions, type NoticeType} from '@dewmark/domain';
-import {ChoiceField, TextField} from '../../../../shared/components/form';
+import type {NoticeOptions, NoticeType} from '@dewmark/domain';
+import {ChoiceField, NoteField} from '../../../../shared/components/form';
 import {Card} from '../../../../shared/components/ui';
 
 const SAFE_TO_STAY_OPTIONS = [
@@ -24,11 +24,9 @@ export function NoticeFields({type, options, onChange}: NoticeFieldsProps) {
             value={options.isSafeToStay}
             onChange={isSafeToStay => onChange({...options, isSafeToStay})}
           />
-          <TextField
-            multiline
+          <NoteField
             label="Advice for this home (optional)"
             hint="Write one step on each line. The standard advice follows yours."
-            maxLength={LIMITS.noteLength}
             value={options.additionalAdvice}
             onChangeText={additionalAdvice => onChange({...options, additionalAdvice})}
           />
@@ -37,11 +35,9 @@ export function NoticeFields({type, options, onChange}: NoticeFieldsProps) {
     case 'noFurtherAction':
       return (
         <Card>
-          <TextField
-            multiline
+          <NoteField
             label="Why no further action is needed"
             hint="Write this for the tenant."
-            maxLength={LIMITS.noteLength}
             value={options.reason}
             onChangeText={reason => onChange({...options, reason})}
           />

@@ -1,10 +1,8 @@
 import {buildNotice, LETTER_TYPE_LABELS, renderLetterText} from '@dewmark/domain';
 import {StackActions, useNavigation} from '@react-navigation/native';
-import {getUserMessage} from '../../../../services/session';
 import {EmptyState, useShowToast} from '../../../../shared/components/ui';
-import {useSession} from '../../../../shared/hooks';
+import {useGuardedSave, useSession, useShowError} from '../../../../shared/hooks';
 import type {CaseInput} from '../../caseInput';
-import {useGuardedSave} from '../../hooks/useGuardedSave';
 import {LetterLayout} from './LetterLayout';
 import {LetterPreview} from './LetterPreview';
 import {NoticeFields, type NoticeFieldsProps} from './NoticeFields';
@@ -14,6 +12,7 @@ export function NoticeLetter({input, ...fieldProps}: NoticeFieldsProps & {input:
   const {cases} = useSession();
   const navigation = useNavigation();
   const showToast = useShowToast();
+  const showError = useShowError();
   const {type, options} = fieldProps;
   const letter = buildNotice(type, input, options);
   const {startSave, isSubmitted} = useGuardedSave(
@@ -26,7 +25,7 @@ export function NoticeLetter({input, ...fieldProps}: NoticeFieldsProps & {input:
         showToast({message: 'Saved to the contact log'});
         navigation.dispatch(StackActions.pop());
       },
-      onError: error => showToast({message: getUserMessage(error)}),
+      onError: showError,
     },
   );
   return (

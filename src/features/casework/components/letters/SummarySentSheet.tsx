@@ -5,9 +5,8 @@ import {ActionError} from '../../../../services/session';
 import {buildOptions, ChoiceField} from '../../../../shared/components/form';
 import {Sheet} from '../../../../shared/components/layout';
 import {Banner, Button, useShowToast} from '../../../../shared/components/ui';
-import {useSession} from '../../../../shared/hooks';
+import {useGuardedSave, useSession} from '../../../../shared/hooks';
 import type {CaseInput} from '../../caseInput';
-import {useGuardedSave} from '../../hooks/useGuardedSave';
 
 interface SummarySentSheetProps {
   input: CaseInput;

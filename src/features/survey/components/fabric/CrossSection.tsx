@@ -1,9 +1,8 @@
 import {formatQuantity, sortLayers, type FabricElement} from '@dewmark/domain';
 import {StyleSheet, View} from 'react-native';
 import {Row, Stack} from '../../../../shared/components/layout';
-import {AppText} from '../../../../shared/components/ui';
+import {AppText, Caption} from '../../../../shared/components/ui';
 import {createThemedStyles} from '../../../../theme';
-import {Caption} from '../layout/Caption';
 import {LayerFill} from './LayerFill';
 
 const DRAWING_SIZE = {height: 140};

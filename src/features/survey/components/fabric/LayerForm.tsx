@@ -9,12 +9,11 @@ import {
   type FabricLayer,
 } from '@dewmark/domain';
 import {memo} from 'react';
-import {NumberField, TextBox} from '../../../../shared/components/form';
+import {FieldRow, NumberField, TextBox} from '../../../../shared/components/form';
 import {IconButton} from '../../../../shared/components/ui';
 import {removeItem} from '../../draft/surveyEdits';
 import {useUpdateItem} from '../../hooks/useDraft';
 import {DeleteButton} from '../fields/DeleteButton';
-import {FieldRow} from '../layout/FieldRow';
 import {FormSection} from '../layout/FormSection';
 import {LayerSwatch} from './LayerFill';
 

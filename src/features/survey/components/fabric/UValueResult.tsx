@@ -10,9 +10,8 @@ import {
 } from '@dewmark/domain';
 import type {ReactNode} from 'react';
 import {Row, Stack} from '../../../../shared/components/layout';
-import {AppText, IconCircle} from '../../../../shared/components/ui';
+import {AppText, Caption, IconCircle} from '../../../../shared/components/ui';
 import {useItem} from '../../hooks/useDraft';
-import {Caption} from '../layout/Caption';
 import {ResultSummary} from '../layout/ResultSummary';
 import {CrossSection, LayerStack} from './CrossSection';
 import {LayerSwatch} from './LayerFill';

@@ -2,7 +2,7 @@ import {isCavityLayer, MATERIALS, type FabricLayer, type Material} from '@dewmar
 
 export const HATCH_TILE_SIZE = 12;
 
-export interface LayerAppearance {
+interface LayerAppearance {
   fill: string;
   hatchColor: string;
   /** An SVG path that repeats in tiles of `HATCH_TILE_SIZE`. */

@@ -1,9 +1,6 @@
 import {findDateRangeProblem} from '@dewmark/domain';
 import {useState} from 'react';
-import {DateField} from '../../../../shared/components/form';
-import {FieldRow} from '../layout/FieldRow';
-
-const MIN_FIELD_WIDTH = 190;
+import {DateField, FieldRow, MIN_DATE_FIELD_WIDTH} from '../../../../shared/components/form';
 
 interface DateRange {
   startDate: string | null;
@@ -34,7 +31,7 @@ export function DateRangeFields({
   }
 
   return (
-    <FieldRow minFieldWidth={MIN_FIELD_WIDTH}>
+    <FieldRow minFieldWidth={MIN_DATE_FIELD_WIDTH}>
       <DateField
         label={startLabel}
         value={startDate}

@@ -1,13 +1,13 @@
 import {removePhotos} from '@dewmark/domain';
 import {memo} from 'react';
 import {ActionError, type CapturedPhoto} from '../../../../services/session';
+import {Caption} from '../../../../shared/components/ui';
 import {PhotoField} from '../../../capture';
 import {findLimitProblem} from '../../draft/limits';
 import {updateItem} from '../../draft/surveyEdits';
 import {findItem, findPhotos} from '../../draft/surveyItems';
 import {useDeleteWithUndo} from '../../hooks/useDeleteWithUndo';
 import {useDraft, useDraftEditor} from '../../hooks/useDraft';
-import {Caption} from '../layout/Caption';
 
 interface ItemPhotosProps {
   kind: 'propertyCheck' | 'observation' | 'reading' | 'asbestosMaterial';

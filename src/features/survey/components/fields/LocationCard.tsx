@@ -1,8 +1,8 @@
 import {findRoomName, getRoomName, joinLabelParts} from '@dewmark/domain';
 import {useState, type ReactNode} from 'react';
+import {SelectField} from '../../../../shared/components/form';
 import {Row} from '../../../../shared/components/layout';
 import {Card, IconButton} from '../../../../shared/components/ui';
-import {SelectField} from '../../../casework';
 import {removeItem} from '../../draft/surveyEdits';
 import type {ReadingKind} from '../../draft/surveyItems';
 import {useDraft, useUpdateItem} from '../../hooks/useDraft';

@@ -10,7 +10,6 @@ import {StyleSheet, View} from 'react-native';
 import {Row, Stack} from '../../../../shared/components/layout';
 import {AppText} from '../../../../shared/components/ui';
 import {useColors} from '../../../../theme';
-import {PINNED_TEXT_SCALE} from '../layout/PinnedNotice';
 
 /** From the lowest band to the highest. */
 const BAND_GROUPS = getKeys(BAND_2026_LABELS)
@@ -26,10 +25,7 @@ function BandCell({band, isCurrent}: {band: HazardBand; isCurrent: boolean}) {
   const backgroundColor = isCurrent ? colors[tone] : colors[`${tone}Fill`];
   return (
     <View style={[styles.cell, isCurrent && styles.currentCell, {backgroundColor}]}>
-      <AppText
-        variant="captionStrong"
-        color={isCurrent ? 'onSolid' : tone}
-        maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+      <AppText variant="captionStrong" color={isCurrent ? 'onSolid' : tone}>
         {band}
       </AppText>
     </View>
@@ -53,8 +49,7 @@ export function BandStrip({currentBand}: {currentBand: HazardBand | null}) {
             <AppText
               variant={isCurrent ? 'captionStrong' : 'caption'}
               color={isCurrent ? 'text' : 'secondaryText'}
-              align="center"
-              maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+              align="center">
               {label}
             </AppText>
           </Stack>

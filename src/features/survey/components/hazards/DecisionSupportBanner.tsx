@@ -2,22 +2,22 @@ import {DECISION_SUPPORT_NOTICE} from '@dewmark/domain';
 import {StyleSheet} from 'react-native';
 import {Row} from '../../../../shared/components/layout';
 import {AppText, Icon} from '../../../../shared/components/ui';
-import {useLayoutSize} from '../../../../shared/hooks';
+import {useIsShortWindow, useLayoutSize} from '../../../../shared/hooks';
 import {createThemedStyles, RADIUS, SPACING} from '../../../../theme';
-import {PINNED_TEXT_SCALE} from '../layout/PinnedNotice';
 
 /** One line high, since it never scrolls out of view. */
 export function DecisionSupportBanner() {
   const styles = useStyles();
+  const isShort = useIsShortWindow();
   const isCompact = useLayoutSize() === 'compact';
   return (
-    <Row style={[styles.banner, !isCompact && styles.inset]}>
+    <Row style={[styles.banner, !isCompact && !isShort && styles.inset]}>
       <Icon name="information-circle" color="info" />
-      <AppText variant="bodyStrong" color="info" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+      <AppText variant="bodyStrong" color="info">
         {DECISION_SUPPORT_NOTICE.label}
       </AppText>
       {!isCompact && (
-        <AppText color="info" maxFontSizeMultiplier={PINNED_TEXT_SCALE} style={styles.detail}>
+        <AppText color="info" style={styles.detail}>
           {DECISION_SUPPORT_NOTICE.detail}
         </AppText>
       )}

@@ -1,8 +1,8 @@
 import {HAZARD_LABELS, type HazardType} from '@dewmark/domain';
-import {Card, Divider} from '../../../../shared/components/ui';
+import {NoteField} from '../../../../shared/components/form';
+import {Card, Divider, LimitedTextScale} from '../../../../shared/components/ui';
 import {useDraft, useItem, useUpdateItem} from '../../hooks/useDraft';
 import {DeleteButton} from '../fields/DeleteButton';
-import {NoteField} from '../fields/NoteField';
 import {CopyScoreButton} from './CopyScoreButton';
 import {LikelihoodField} from './LikelihoodField';
 import {OutcomeSpreadField} from './OutcomeSpreadField';
@@ -22,10 +22,12 @@ export function HazardForm({hazard}: {hazard: HazardType}) {
       accessory={
         !isOnCase && <DeleteButton itemName={HAZARD_LABELS[hazard]} edit={removeHazard(hazard)} />
       }>
-      <LikelihoodField
-        value={score.likelihoodClass}
-        onChange={likelihoodClass => updateScore({likelihoodClass})}
-      />
+      <LimitedTextScale>
+        <LikelihoodField
+          value={score.likelihoodClass}
+          onChange={likelihoodClass => updateScore({likelihoodClass})}
+        />
+      </LimitedTextScale>
       <CopyScoreButton score={score} />
       <Divider />
       <OutcomeSpreadField score={score} />

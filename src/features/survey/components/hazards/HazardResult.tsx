@@ -6,6 +6,7 @@ import {
   type Assessment,
   type HazardType,
 } from '@dewmark/domain';
+import {LimitedTextScale} from '../../../../shared/components/ui';
 import {findStoredItem} from '../../draft/surveyItems';
 import {useDraft, useItem} from '../../hooks/useDraft';
 import {PreviousVisit} from '../fields/PreviousVisit';
@@ -38,7 +39,9 @@ export function HazardDetails({hazard}: {hazard: HazardType}) {
   );
   return (
     <>
-      <BandStrip currentBand={band} />
+      <LimitedTextScale>
+        <BandStrip currentBand={band} />
+      </LimitedTextScale>
       <AssessmentBanner assessment={band ? assessHazardBand(band) : UNSCORED_ASSESSMENT} />
       {previous?.band && previous.score !== null ? (
         <PreviousVisit

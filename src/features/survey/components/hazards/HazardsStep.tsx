@@ -1,4 +1,5 @@
 import {CONCLUSION_ITEM_ID, getKeys, HAZARD_LABELS} from '@dewmark/domain';
+import {LimitedTextScale} from '../../../../shared/components/ui';
 import {useSelection} from '../../hooks/useSelection';
 import {StepLayout, type StepDetail} from '../layout/StepLayout';
 import {StepList} from '../layout/StepList';
@@ -45,7 +46,9 @@ export function HazardsStep() {
   const selection = useSelection('hazards');
   return (
     <>
-      <DecisionSupportBanner />
+      <LimitedTextScale>
+        <DecisionSupportBanner />
+      </LimitedTextScale>
       <StepLayout
         list={
           <StepList

@@ -12,10 +12,9 @@ import {
 import {StyleSheet, View} from 'react-native';
 import {buildOptions, ChoiceField, Stepper} from '../../../../shared/components/form';
 import {Row, Stack} from '../../../../shared/components/layout';
-import {AppText} from '../../../../shared/components/ui';
+import {AppText, Caption} from '../../../../shared/components/ui';
 import {TOUCH_TARGET_SIZE} from '../../../../theme';
 import {useUpdateItem} from '../../hooks/useDraft';
-import {Caption} from '../layout/Caption';
 import {ValueBar} from '../layout/ValueBar';
 
 function OutcomeRow({score, harmClass}: {score: HazardScore; harmClass: HarmClass}) {

@@ -2,10 +2,9 @@ import type {ResultStatus, StatusTone} from '@dewmark/domain';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Row, Stack} from '../../../../shared/components/layout';
-import {AppText, Badge, type IconName} from '../../../../shared/components/ui';
+import {AppText, Badge, Caption, type IconName} from '../../../../shared/components/ui';
 import {useLayoutSize} from '../../../../shared/hooks';
 import type {TextVariant} from '../../../../theme';
-import {PINNED_TEXT_SCALE} from './PinnedNotice';
 
 const STATUS_ICONS: Record<StatusTone, IconName | undefined> = {
   neutral: undefined,
@@ -14,7 +13,7 @@ const STATUS_ICONS: Record<StatusTone, IconName | undefined> = {
   danger: 'alert-circle',
 };
 
-export interface Metric {
+interface Metric {
   label: string;
   /** Null while the inputs do not determine it. */
   value: string | null;
@@ -32,16 +31,8 @@ export function MetricRow({metrics, variant}: {metrics: readonly Metric[]; varia
           aria-label={`${label}: ${value === null ? 'no value yet' : `${value} ${unit}`.trim()}`}
           gap="none"
           style={styles.metric}>
-          <AppText
-            variant="caption"
-            color="secondaryText"
-            maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
-            {label}
-          </AppText>
-          <AppText
-            variant={variant}
-            color={value === null ? 'secondaryText' : 'text'}
-            maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+          <Caption>{label}</Caption>
+          <AppText variant={variant} color={value === null ? 'secondaryText' : 'text'}>
             {value ?? '–'}
             {unit ? (
               <AppText color="secondaryText" style={styles.unit}>

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ScrollContent} from '../../../../shared/components/layout';
-import {Card} from '../../../../shared/components/ui';
+import {Card, LimitedTextScale} from '../../../../shared/components/ui';
 import {useLayoutSize, useScreenPadding} from '../../../../shared/hooks';
 import {SPACING} from '../../../../theme';
 
@@ -32,6 +32,7 @@ export function StepLayout({list, detail}: StepLayoutProps) {
   const size = useLayoutSize();
   const isWide = size === 'wide';
   const isListCovered = size === 'compact' && detail !== null;
+  const resultSummary = <LimitedTextScale>{detail?.resultSummary}</LimitedTextScale>;
   const paddingHorizontal = useScreenPadding() - SPACING.sm;
   return (
     <View style={[styles.columns, {paddingHorizontal}]}>
@@ -44,7 +45,7 @@ export function StepLayout({list, detail}: StepLayoutProps) {
         <View key={detail.key} style={styles.form}>
           {!isWide && detail.resultSummary && (
             <Card style={size === 'compact' ? styles.summaryBar : styles.summaryCard}>
-              {detail.resultSummary}
+              {resultSummary}
             </Card>
           )}
           <ScrollContent contentContainerStyle={COLUMN_PADDING}>
@@ -57,7 +58,7 @@ export function StepLayout({list, detail}: StepLayoutProps) {
         <View style={{flex: detail.resultFlex ?? DEFAULT_RESULT_FLEX}}>
           <ScrollContent contentContainerStyle={COLUMN_PADDING}>
             <Card style={styles.result}>
-              {detail.resultSummary}
+              {resultSummary}
               {detail.resultDetails}
             </Card>
           </ScrollContent>

@@ -8,6 +8,7 @@ import {SPACING} from '../../../../theme';
 import type {OpenDraft} from '../../draft/draftSlice';
 import type {ListStep} from '../../draft/steps';
 import {useDraft, useDraftEditor, useDraftState} from '../../hooks/useDraft';
+import {useScrollToRow} from '../../hooks/useScrollToRow';
 import {AddSheetButton, type AddSheetButtonProps} from './AddSheetButton';
 import {ItemRow, type ItemSummary} from './ItemRow';
 import {COLUMN_PADDING} from './StepLayout';
@@ -19,13 +20,14 @@ export interface StepListRow extends ItemSummary {
 interface StepListItemProps {
   step: ListStep;
   row: StepListRow;
+  isSelected: boolean;
   isFirstInGroup: boolean;
 }
 
-const StepListItem = memo(({step, row, isFirstInGroup}: StepListItemProps) => {
+const StepListItem = memo(({step, row, isSelected, isFirstInGroup}: StepListItemProps) => {
   const {openStep} = useDraftEditor();
   const isCompact = useLayoutSize() === 'compact';
-  const isSelected = useDraftState(({position}) => position.selections[step]?.itemId === row.id);
+
   return (
     <Stack gap="sm" style={styles.item}>
       {row.group && isFirstInGroup && (
@@ -51,14 +53,19 @@ interface StepListProps extends AddSheetButtonProps {
 /** A step's items. The button that adds one follows them, and stays in view when they overflow. */
 export function StepList({step, selectRows, ...addButtonProps}: StepListProps) {
   const rows = useDraft(selectRows);
+  const selectedId = useDraftState(({position}) => position.selections[step]?.itemId);
+  const selectedRow = rows.find(({id}) => id === selectedId);
+  const scrollProps = useScrollToRow(selectedRow, rows.length);
   return (
     <>
       <FlatList
+        {...scrollProps}
         data={rows}
         renderItem={({item, index}) => (
           <StepListItem
             step={step}
             row={item}
+            isSelected={item === selectedRow}
             isFirstInGroup={item.group?.id !== rows[index - 1]?.group?.id}
           />
         )}

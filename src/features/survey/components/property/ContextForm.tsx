@@ -9,12 +9,11 @@ import {
   YEAR_BAND_LABELS,
   type PropertyContext,
 } from '@dewmark/domain';
-import {Field, Stepper, SwitchField} from '../../../../shared/components/form';
+import {Field, OptionalChoiceField, Stepper, SwitchField} from '../../../../shared/components/form';
 import {Row} from '../../../../shared/components/layout';
 import {Card} from '../../../../shared/components/ui';
 import {updateSection} from '../../draft/surveyEdits';
 import {useDraft, useDraftEditor} from '../../hooks/useDraft';
-import {OptionalChoiceField} from '../fields/OptionalChoiceField';
 
 interface OccupantsFieldProps {
   label: string;

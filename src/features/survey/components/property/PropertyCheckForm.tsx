@@ -1,14 +1,12 @@
 import {CHECK_RESULT_LABELS, PROPERTY_CHECK_LABELS, type PropertyCheckId} from '@dewmark/domain';
 import {useState} from 'react';
+import {NoteField, OptionalChoiceField} from '../../../../shared/components/form';
 import {Row, Stack} from '../../../../shared/components/layout';
-import {Divider, IconButton} from '../../../../shared/components/ui';
+import {Caption, Divider, IconButton} from '../../../../shared/components/ui';
 import {findStoredItem} from '../../draft/surveyItems';
 import {useDraft, useItem, useUpdateItem} from '../../hooks/useDraft';
 import {ItemPhotos} from '../fields/ItemPhotos';
-import {NoteField} from '../fields/NoteField';
-import {OptionalChoiceField} from '../fields/OptionalChoiceField';
 import {describePreviousText, PreviousVisit} from '../fields/PreviousVisit';
-import {Caption} from '../layout/Caption';
 
 export function PropertyCheckForm({checkId}: {checkId: PropertyCheckId}) {
   const check = useItem('propertyCheck', checkId);

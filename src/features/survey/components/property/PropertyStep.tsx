@@ -22,7 +22,7 @@ export function PropertyStep() {
         />
       )}
       <TwoColumns
-        leftFlex={isWide ? 1.6 : 1}
+        leftFlex={isWide ? 1.4 : 1}
         left={<ContextForm />}
         right={
           <Card title="Exterior and services" subtitle="Optional. Defects become suggested works.">

@@ -8,10 +8,10 @@ import {
   getReadingStatus,
   type Assessment,
 } from '@dewmark/domain';
+import {Caption, LimitedTextScale} from '../../../../shared/components/ui';
 import {useLayoutSize} from '../../../../shared/hooks';
 import {useItem} from '../../hooks/useDraft';
 import {AssessmentBanner} from '../layout/AssessmentBanner';
-import {Caption} from '../layout/Caption';
 import {ResultSummary} from '../layout/ResultSummary';
 import {Gauge} from './Gauge';
 
@@ -60,7 +60,9 @@ export function CondensationDetails({readingId}: {readingId: string}) {
   }
   return (
     <>
-      <Gauge gauge={computeCondensationGauge(reading)} />
+      <LimitedTextScale>
+        <Gauge gauge={computeCondensationGauge(reading)} />
+      </LimitedTextScale>
       <AssessmentBanner assessment={assessReading(reading) ?? INCOMPLETE_ASSESSMENT} />
       <Caption>{CONDENSATION_METHOD_NOTE}</Caption>
     </>

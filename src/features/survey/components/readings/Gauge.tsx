@@ -1,7 +1,7 @@
 import {formatTemperature, getKeys, SURFACE_ZONES, type CondensationGauge} from '@dewmark/domain';
 import {StyleSheet, View} from 'react-native';
 import {Row, Stack} from '../../../../shared/components/layout';
-import {AppText, Icon} from '../../../../shared/components/ui';
+import {AppText, Caption, Icon} from '../../../../shared/components/ui';
 import {SPACING, useColors} from '../../../../theme';
 import {getMarkerPosition} from './gaugePosition';
 
@@ -29,9 +29,7 @@ function Boundary({tempC, label}: {tempC: number; label: string}) {
       <AppText variant="captionStrong" color="secondaryText" align="center">
         {formatTemperature(tempC)}
       </AppText>
-      <AppText variant="caption" color="secondaryText" align="center">
-        {label}
-      </AppText>
+      <Caption align="center">{label}</Caption>
     </Stack>
   );
 }

@@ -7,13 +7,12 @@ import {
   RANGES,
   type MoistureMode,
 } from '@dewmark/domain';
-import {buildOptions, ChoiceField, NumberField} from '../../../../shared/components/form';
+import {buildOptions, ChoiceField, FieldRow, NumberField} from '../../../../shared/components/form';
 import {Button, Divider} from '../../../../shared/components/ui';
 import {useAddReading} from '../../hooks/useAddReading';
 import {useDraft, useItem, useUpdateItem} from '../../hooks/useDraft';
 import {LocationCard} from '../fields/LocationCard';
 import {describePreviousValue} from '../fields/PreviousVisit';
-import {FieldRow} from '../layout/FieldRow';
 import {InstrumentCard} from './InstrumentCard';
 
 export function MoistureForm({readingId}: {readingId: string}) {

@@ -7,10 +7,9 @@ import {
 } from '@dewmark/domain';
 import {StyleSheet} from 'react-native';
 import {Row, Stack} from '../../../../shared/components/layout';
-import {AppText} from '../../../../shared/components/ui';
+import {AppText, Caption} from '../../../../shared/components/ui';
 import {useDraft, useItem} from '../../hooks/useDraft';
 import {AssessmentBanner} from '../layout/AssessmentBanner';
-import {Caption} from '../layout/Caption';
 import {ResultSummary} from '../layout/ResultSummary';
 import {ValueBar} from '../layout/ValueBar';
 import {formatMoistureValue} from './readingRows';

@@ -6,11 +6,10 @@ import {
   type ReadingInput,
 } from '@dewmark/domain';
 import {useState} from 'react';
-import {NumberField} from '../../../../shared/components/form';
+import {FieldRow, NumberField} from '../../../../shared/components/form';
+import {Caption} from '../../../../shared/components/ui';
 import {useDraft, useUpdateItem} from '../../hooks/useDraft';
 import {describePreviousValue} from '../fields/PreviousVisit';
-import {Caption} from '../layout/Caption';
-import {FieldRow} from '../layout/FieldRow';
 
 /** Says which values of a new reading were copied from the ones before it. */
 function describeCarriedValues(readings: readonly Reading[], reading: Reading): string | null {

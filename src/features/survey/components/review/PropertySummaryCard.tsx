@@ -8,9 +8,8 @@ import {
   type SurveySectionId,
 } from '@dewmark/domain';
 import {Stack} from '../../../../shared/components/layout';
-import {Button, Card, DetailRow} from '../../../../shared/components/ui';
+import {Button, Caption, Card, DetailRow} from '../../../../shared/components/ui';
 import {useDraft, useDraftEditor} from '../../hooks/useDraft';
-import {Caption} from '../layout/Caption';
 
 function listAnswers(record: SurveyRecord): DescribedField[] {
   const sections = describeSurvey(record);

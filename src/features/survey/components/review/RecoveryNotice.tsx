@@ -1,8 +1,7 @@
 import {formatCount, removePhotos} from '@dewmark/domain';
 import {useMutation} from '@tanstack/react-query';
-import {getUserMessage} from '../../../../services/session';
-import {Banner, useShowToast} from '../../../../shared/components/ui';
-import {useSession} from '../../../../shared/hooks';
+import {Banner} from '../../../../shared/components/ui';
+import {useSession, useShowError} from '../../../../shared/hooks';
 import {findPhotos} from '../../draft/surveyItems';
 import {useDeleteWithUndo} from '../../hooks/useDeleteWithUndo';
 import {useDraft, useDraftEditor} from '../../hooks/useDraft';
@@ -10,14 +9,14 @@ import {useDraft, useDraftEditor} from '../../hooks/useDraft';
 /** Says why sync returned the survey to draft, or made this correction from it. */
 export function RecoveryNotice() {
   const {surveys} = useSession();
-  const showToast = useShowToast();
+  const showError = useShowError();
   const {reloadDraft} = useDraftEditor();
   const deleteWithUndo = useDeleteWithUndo();
   const {record, notice} = useDraft(draft => draft);
   const {mutate: dismissNotice} = useMutation({
     mutationFn: () => surveys.dismissNotice(record.id),
     onSuccess: reloadDraft,
-    onError: error => showToast({message: getUserMessage(error)}),
+    onError: showError,
   });
   if (!notice) {
     return null;

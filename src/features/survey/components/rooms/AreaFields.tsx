@@ -1,8 +1,7 @@
 import {computeAreaM2, formatQuantity, isInRange, RANGES, type Observation} from '@dewmark/domain';
-import {NumberField} from '../../../../shared/components/form';
+import {FieldRow, NumberField} from '../../../../shared/components/form';
 import {useUpdateItem} from '../../hooks/useDraft';
 import {describePreviousValue} from '../fields/PreviousVisit';
-import {FieldRow} from '../layout/FieldRow';
 
 type Lengths = Pick<Observation, 'widthM' | 'heightM'>;
 

@@ -1,10 +1,9 @@
 import {findPreviousObservation, getSeverityStatus, SEVERITY_LEVELS} from '@dewmark/domain';
-import {SwitchField} from '../../../../shared/components/form';
+import {NoteField, SwitchField} from '../../../../shared/components/form';
 import {Divider} from '../../../../shared/components/ui';
 import {useDraft, useItem, useUpdateItem} from '../../hooks/useDraft';
 import {ItemPhotos} from '../fields/ItemPhotos';
 import {LocationCard} from '../fields/LocationCard';
-import {NoteField} from '../fields/NoteField';
 import {describePreviousText, PreviousVisit} from '../fields/PreviousVisit';
 import {ScoreField} from '../fields/ScoreField';
 import {AddReadingButtons} from './AddReadingButtons';

@@ -5,13 +5,12 @@ import {
   removeRoom,
   TRICKLE_VENT_LABELS,
 } from '@dewmark/domain';
-import {TextField} from '../../../../shared/components/form';
+import {OptionalChoiceField, TextField} from '../../../../shared/components/form';
 import {Row} from '../../../../shared/components/layout';
 import {Card} from '../../../../shared/components/ui';
 import {findItem} from '../../draft/surveyItems';
 import {useDraft, useItem, useUpdateItem} from '../../hooks/useDraft';
 import {DeleteButton} from '../fields/DeleteButton';
-import {OptionalChoiceField} from '../fields/OptionalChoiceField';
 import {describePreviousText} from '../fields/PreviousVisit';
 import {RoomObservations} from './RoomObservations';
 import {RoomReadings} from './RoomReadings';

@@ -1,11 +1,10 @@
 import {formatQuantity, getRoomName, type Room, type SurveyRecord} from '@dewmark/domain';
 import {Row, Stack} from '../../../../shared/components/layout';
-import {AppText, Badge, DetailRow, Divider} from '../../../../shared/components/ui';
+import {AppText, Badge, Caption, DetailRow, Divider} from '../../../../shared/components/ui';
 import {PhotoStrip} from '../../../capture';
 import {findItem, findPhotos} from '../../draft/surveyItems';
 import {useDraft} from '../../hooks/useDraft';
 import {PreviousVisit} from '../fields/PreviousVisit';
-import {Caption} from '../layout/Caption';
 import {MetricRow} from '../layout/ResultSummary';
 import {getWorstSeverityStatus} from './roomRows';
 

@@ -2,14 +2,15 @@ import {formatSurveyCounts} from '@dewmark/domain';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
-import {getUserMessage} from '../../../../services/session';
 import {Row} from '../../../../shared/components/layout';
 import {Button, ConfirmDialog, useShowToast} from '../../../../shared/components/ui';
+import {useShowError} from '../../../../shared/hooks';
 import {useDraft, useDraftEditor} from '../../hooks/useDraft';
 
 export function DiscardDraftButton() {
   const navigation = useNavigation();
   const showToast = useShowToast();
+  const showError = useShowError();
   const {discardDraft} = useDraftEditor();
   const [isConfirming, setIsConfirming] = useState(false);
   const consequence = useDraft(({record}) =>
@@ -23,7 +24,7 @@ export function DiscardDraftButton() {
       showToast({message: 'Draft discarded'});
       navigation.dispatch(StackActions.pop());
     },
-    onError: error => showToast({message: getUserMessage(error)}),
+    onError: showError,
   });
 
   function confirmDiscard() {

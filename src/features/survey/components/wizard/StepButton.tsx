@@ -3,7 +3,6 @@ import {StyleSheet, View} from 'react-native';
 import {AppText, Icon, Touchable} from '../../../../shared/components/ui';
 import {RADIUS, SPACING, TOUCH_TARGET_SIZE, useColors} from '../../../../theme';
 import type {StepProgress} from '../../draft/steps';
-import {PINNED_TEXT_SCALE} from '../layout/PinnedNotice';
 
 const APPEARANCES = {
   current: {fill: 'brand', mark: 'onSolid', label: 'brand', icon: null},
@@ -38,10 +37,7 @@ export function StepButton({
 }: StepButtonProps) {
   const colors = useColors();
   const {fill, mark, label, icon} = APPEARANCES[isCurrent ? 'current' : progress];
-  const textProps = {
-    variant: isInline ? 'bodyStrong' : 'captionStrong',
-    maxFontSizeMultiplier: PINNED_TEXT_SCALE,
-  } as const;
+  const variant = isInline ? 'bodyStrong' : 'captionStrong';
   return (
     <Touchable
       role="tab"
@@ -54,13 +50,13 @@ export function StepButton({
         {icon ? (
           <Icon name={icon} size={18} color={mark} />
         ) : (
-          <AppText {...textProps} color={mark}>
+          <AppText variant={variant} color={mark}>
             {stepNumber}
           </AppText>
         )}
       </View>
       <AppText
-        {...textProps}
+        variant={variant}
         color={label}
         numberOfLines={1}
         adjustsFontSizeToFit

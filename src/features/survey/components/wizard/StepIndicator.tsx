@@ -1,25 +1,22 @@
 import {Fragment} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {useLayoutSize} from '../../../../shared/hooks';
+import {StyleSheet, View} from 'react-native';
+import {useIsShortWindow, useLayoutSize} from '../../../../shared/hooks';
 import {createThemedStyles, SPACING} from '../../../../theme';
 import {listStepProgress} from '../../draft/steps';
 import {requireOpenDraft, useDraftEditor, useDraftState} from '../../hooks/useDraft';
 import {StepButton} from './StepButton';
 
-/** A phone in landscape is shorter than this, and needs the space for the form. */
-const MIN_WINDOW_HEIGHT = 480;
-
 export function StepIndicator() {
   const styles = useStyles();
   const {openStep} = useDraftEditor();
   const isWide = useLayoutSize() === 'wide';
-  const {height} = useWindowDimensions();
+  const isShort = useIsShortWindow();
   // Progress validates the whole survey, so it is refreshed on navigation and not per keystroke.
   const state = useDraftState(
     wholeState => wholeState,
     (previous, next) => previous.position === next.position,
   );
-  if (height < MIN_WINDOW_HEIGHT) {
+  if (isShort) {
     return null;
   }
   return (

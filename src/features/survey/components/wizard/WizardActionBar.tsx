@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {ActionBar} from '../../../../shared/components/layout';
 import {Banner, Button} from '../../../../shared/components/ui';
 import {useLayoutSize} from '../../../../shared/hooks';
+import {SPACING} from '../../../../theme';
 import {getAdjacentStep} from '../../draft/steps';
 import {useBackAction} from '../../hooks/useBackAction';
 import {useDraftEditor, useDraftState} from '../../hooks/useDraft';
@@ -21,6 +22,7 @@ function NavigationBar(mainButtonProps: ComponentProps<typeof Button>) {
           icon="chevron-back"
           variant="secondary"
           onPress={backAction.goBack}
+          style={isCompact && styles.compactBack}
         />
       )}
       <Button {...mainButtonProps} style={isCompact ? styles.compactMain : styles.main} />
@@ -65,5 +67,6 @@ export function WizardActionBar() {
 
 const styles = StyleSheet.create({
   main: {minWidth: 220, marginLeft: 'auto'},
-  compactMain: {flexGrow: 1},
+  compactMain: {flex: 1, gap: SPACING.xs, paddingHorizontal: SPACING.sm},
+  compactBack: {gap: SPACING.xs, paddingLeft: SPACING.sm, paddingRight: SPACING.md},
 });

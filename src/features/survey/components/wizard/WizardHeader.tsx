@@ -1,11 +1,11 @@
 import {joinLabelParts, splitAddress} from '@dewmark/domain';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import {ScreenHeader} from '../../../../shared/components/layout';
-import {Badge, ConfirmDialog} from '../../../../shared/components/ui';
+import {Badge} from '../../../../shared/components/ui';
 import {useLayoutSize} from '../../../../shared/hooks';
 import {GpsBadge} from '../../../capture';
 import type {OpenDraft} from '../../draft/draftSlice';
 import {SURVEY_STEPS} from '../../draft/steps';
-import {useCloseWizard} from '../../hooks/useCloseWizard';
 import {useDraft, useDraftState} from '../../hooks/useDraft';
 import {useSaveStatus} from '../../hooks/useSaveStatus';
 
@@ -28,28 +28,15 @@ export function WizardHeader() {
   const title = useDraft(getTitle);
   const stepNumber = useDraftState(({position}) => SURVEY_STEPS.indexOf(position.step) + 1);
   const saveBadge = SAVE_BADGES[useSaveStatus()];
-  const {requestClose, isConfirming, closeWizard, cancelClose} = useCloseWizard();
+  const navigation = useNavigation();
   return (
-    <>
-      <ScreenHeader
-        title={title}
-        subtitle={isCompact ? saveBadge.label : `Step ${stepNumber} of ${SURVEY_STEPS.length}`}
-        navigationType="close"
-        onNavigateBack={requestClose}>
-        <GpsBadge />
-        {!isCompact && <Badge {...saveBadge} />}
-      </ScreenHeader>
-      {isConfirming && (
-        <ConfirmDialog
-          title="Leave without saving?"
-          message="Your latest changes could not be saved. To keep them, stay here, free some space on this device and try again."
-          confirmLabel="Lose changes"
-          cancelLabel="Stay"
-          isDestructive
-          onConfirm={closeWizard}
-          onCancel={cancelClose}
-        />
-      )}
-    </>
+    <ScreenHeader
+      title={title}
+      subtitle={isCompact ? saveBadge.label : `Step ${stepNumber} of ${SURVEY_STEPS.length}`}
+      navigationType="close"
+      onNavigateBack={() => navigation.dispatch(StackActions.pop())}>
+      <GpsBadge />
+      {!isCompact && <Badge {...saveBadge} />}
+    </ScreenHeader>
   );
 }

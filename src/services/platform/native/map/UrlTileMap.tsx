@@ -1,13 +1,8 @@
 import {useImperativeHandle, useRef} from 'react';
 import {Platform, StyleSheet} from 'react-native';
 import MapView, {type MapViewProps} from 'react-native-maps';
-import {
-  clampViewport,
-  MapFrame,
-  MAX_ZOOM,
-  MIN_ZOOM,
-  useMapSize,
-} from '../../../../shared/components/map';
+import {clampViewport, MapFrame, MAX_ZOOM, MIN_ZOOM} from '../../../../shared/components/map';
+import {useViewSize} from '../../../../shared/hooks/useViewSize';
 import type {MapViewport, TileMapProps} from '../../map';
 import {NativeMarker} from './NativeMarker';
 import {convertToRegion, convertToViewport} from './region';
@@ -39,7 +34,7 @@ interface UrlTileMapProps extends TileMapProps {
 
 export function UrlTileMap(props: UrlTileMapProps) {
   const {ref, initialViewport, markers, isInteractive, onViewportChange, tileDirectory} = props;
-  const {size, onLayout} = useMapSize();
+  const {size, onLayout} = useViewSize();
   const mapView = useRef<MapView>(null);
   const isMapReady = useRef(false);
   const requestedViewport = useRef(initialViewport);

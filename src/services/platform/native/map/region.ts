@@ -1,14 +1,15 @@
 import type {PlatformOSType} from 'react-native';
 import type {Region} from 'react-native-maps';
 import {getBoundsCenter, getViewportBounds, TILE_SIZE_DP} from '../../../../shared/components/map';
-import type {MapSize, MapViewport} from '../../map';
+import type {Size} from '../../../../shared/utils/geometry';
+import type {MapViewport} from '../../map';
 
 // `Region.latitude` is the centre of the view on iOS, but the mean of its north and south edges on
 // Android. The two differ by more than a degree when the whole UK is in view.
 
 export function convertToRegion(
   viewport: MapViewport,
-  size: MapSize,
+  size: Size,
   platform: PlatformOSType,
 ): Region {
   const {west, south, east, north} = getViewportBounds(viewport, size);
@@ -22,7 +23,7 @@ export function convertToRegion(
 
 export function convertToViewport(
   region: Region,
-  size: MapSize,
+  size: Size,
   platform: PlatformOSType,
 ): MapViewport {
   const {latitude, longitude, latitudeDelta, longitudeDelta} = region;

@@ -1,10 +1,13 @@
 import {CAUSE_LABELS, OUTCOME_LABELS, type Conclusion} from '@dewmark/domain';
-import {buildOptions, MultipleChoiceField} from '../../../../../shared/components/form';
+import {
+  buildOptions,
+  MultipleChoiceField,
+  NoteField,
+  OptionalChoiceField,
+} from '../../../../../shared/components/form';
 import {Card} from '../../../../../shared/components/ui';
 import {updateSection} from '../../../draft/surveyEdits';
 import {useDraft, useDraftEditor} from '../../../hooks/useDraft';
-import {NoteField} from '../../fields/NoteField';
-import {OptionalChoiceField} from '../../fields/OptionalChoiceField';
 
 export function ConclusionForm() {
   const {editDraft} = useDraftEditor();

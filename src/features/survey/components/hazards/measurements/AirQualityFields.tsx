@@ -6,11 +6,10 @@ import {
   RANGES,
   type AirQualityMeasurement,
 } from '@dewmark/domain';
-import {NumberField, TextField} from '../../../../../shared/components/form';
+import {FieldRow, NumberField, TextField} from '../../../../../shared/components/form';
 import {useDraft, useUpdateItem} from '../../../hooks/useDraft';
 import {describePreviousValue} from '../../fields/PreviousVisit';
 import {AssessmentBanner} from '../../layout/AssessmentBanner';
-import {FieldRow} from '../../layout/FieldRow';
 
 export function AirQualityFields({item}: {item: AirQualityMeasurement}) {
   const updateItem = useUpdateItem('airQualityMeasurement', item.id);

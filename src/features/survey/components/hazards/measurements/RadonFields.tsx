@@ -8,6 +8,7 @@ import {
 import {
   buildOptions,
   ChoiceField,
+  FieldRow,
   NumberField,
   TextField,
 } from '../../../../../shared/components/form';
@@ -15,7 +16,6 @@ import {useDraft, useUpdateItem} from '../../../hooks/useDraft';
 import {DateRangeFields} from '../../fields/DateRangeFields';
 import {describePreviousValue} from '../../fields/PreviousVisit';
 import {AssessmentBanner} from '../../layout/AssessmentBanner';
-import {FieldRow} from '../../layout/FieldRow';
 
 export function RadonFields({item}: {item: RadonMeasurement}) {
   const updateItem = useUpdateItem('radonMeasurement', item.id);

@@ -8,10 +8,9 @@ import {
 import {StyleSheet} from 'react-native';
 import {NumberField} from '../../../../../shared/components/form';
 import {Row, Stack} from '../../../../../shared/components/layout';
-import {Badge, Button, Card} from '../../../../../shared/components/ui';
+import {Badge, Button, Caption, Card} from '../../../../../shared/components/ui';
 import {useDraft, useDraftEditor} from '../../../hooks/useDraft';
 import {describePreviousValue} from '../../fields/PreviousVisit';
-import {Caption} from '../../layout/Caption';
 
 function findRoomTemperature(record: SurveyRecord | null, roomId: string): number | null {
   return record?.roomTemperatures.find(entry => entry.roomId === roomId)?.airTempC ?? null;

@@ -1,7 +1,7 @@
 import type {DescribedField} from '@dewmark/domain';
 import {StyleSheet, View, type DimensionValue} from 'react-native';
-import {AppText} from '../../../shared/components/ui';
 import {SPACING} from '../../../theme';
+import {AppText, Caption} from './AppText';
 
 interface DescribedFieldsProps {
   fields: readonly DescribedField[];
@@ -18,9 +18,7 @@ export function DescribedFields({fields, columnCount}: DescribedFieldsProps) {
     <View style={styles.grid}>
       {fields.map(({label, value, isLongText}) => (
         <View accessible key={label} style={isLongText ? styles.fullRow : [styles.cell, {width}]}>
-          <AppText variant="caption" color="secondaryText">
-            {label}
-          </AppText>
+          <Caption>{label}</Caption>
           <AppText variant={isLongText ? 'body' : 'bodyMedium'}>{value}</AppText>
         </View>
       ))}

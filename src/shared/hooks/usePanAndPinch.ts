@@ -1,15 +1,14 @@
 import {useMemo, useRef, useState} from 'react';
 import {PanResponder, type GestureResponderEvent, type View} from 'react-native';
-import type {MapPoint} from './mercator';
-import type {GestureStep} from './viewport';
+import type {GestureStep, Point} from '../utils/geometry';
 
-/** A touch on a marker that moves further than this is a drag, not a press. */
+/** A touch on a child that moves further than this is a drag, not a press. */
 const DRAG_THRESHOLD_DP = 6;
 
 interface TouchSample {
   touchCount: number;
   /** Midpoint of the first two touches, in page coordinates. */
-  centroid: MapPoint;
+  centroid: Point;
   /** Distance between the first two touches. At least 1, so that a drag has a scale of 1. */
   distance: number;
 }
@@ -23,14 +22,14 @@ function sampleTouches({nativeEvent}: GestureResponderEvent): TouchSample {
   };
 }
 
-function subtractPoints(point: MapPoint, origin: MapPoint): MapPoint {
+function subtractPoints(point: Point, origin: Point): Point {
   return {x: point.x - origin.x, y: point.y - origin.y};
 }
 
 /** Reports drags and pinches on the view that receives `viewRef` and `panHandlers`. */
-export function useMapGestures(onStep: (step: GestureStep) => void, onEnd: () => void) {
+export function usePanAndPinch(onStep: (step: GestureStep) => void, onEnd: () => void) {
   const viewRef = useRef<View>(null);
-  const viewCenter = useRef<MapPoint>({x: 0, y: 0});
+  const viewCenter = useRef<Point>({x: 0, y: 0});
   const previousSample = useRef<TouchSample>(null);
   const [isGestureActive, setIsGestureActive] = useState(false);
 
@@ -47,7 +46,7 @@ export function useMapGestures(onStep: (step: GestureStep) => void, onEnd: () =>
       const previous = previousSample.current;
       const current = sampleTouches(event);
       previousSample.current = current;
-      // Adding or lifting a finger moves the centroid, but must not move the map.
+      // Adding or lifting a finger moves the centroid, but must not move the content.
       if (previous?.touchCount === current.touchCount) {
         onStep({
           from: subtractPoints(previous.centroid, viewCenter.current),

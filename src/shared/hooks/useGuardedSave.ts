@@ -1,6 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
 import {useRef} from 'react';
-import {getUserMessage} from '../../../services/session';
+import {getUserMessage} from '../../services/session';
 
 interface SaveCallbacks<Result> {
   onSuccess(result: Result): void;

@@ -1,15 +1,11 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {
-  Field,
-  InputFrame,
-  OptionSheet,
-  type FieldProps,
-  type Option,
-} from '../../../../shared/components/form';
-import {Stack} from '../../../../shared/components/layout';
-import {AppText, Icon, Touchable} from '../../../../shared/components/ui';
-import {SPACING} from '../../../../theme';
+import {Stack} from '../layout';
+import {AppText, Caption, Icon, Touchable} from '../ui';
+import {SPACING} from '../../../theme';
+import {Field, InputFrame, type FieldProps} from './Field';
+import type {Option} from './options';
+import {OptionSheet} from './OptionSheet';
 
 interface SelectFieldProps<Value> extends FieldProps {
   options: readonly Option<Value>[];
@@ -37,9 +33,7 @@ export function SelectField<Value>({
           <Stack gap="none" flex={1}>
             <AppText color={selectedOption ? 'text' : 'secondaryText'}>{text}</AppText>
             {selectedOption?.description ? (
-              <AppText variant="caption" color="secondaryText" numberOfLines={3}>
-                {selectedOption.description}
-              </AppText>
+              <Caption numberOfLines={3}>{selectedOption.description}</Caption>
             ) : null}
           </Stack>
           <Icon name="chevron-down" size={18} color="secondaryText" />

@@ -1,4 +1,6 @@
-import {buildOptions, ChoiceField, type FieldProps} from '../../../../shared/components/form';
+import {ChoiceField} from './ChoiceFields';
+import type {FieldProps} from './Field';
+import {buildOptions} from './options';
 
 interface OptionalChoiceFieldProps<Value extends string> extends FieldProps {
   labels: Readonly<Record<Value, string>>;

@@ -1,7 +1,15 @@
 import {Icon, ListRow, useShowToast} from '../../../shared/components/ui';
 import {useServices} from '../../../shared/hooks';
 
-export function LinkRow({title, subtitle, url}: {title: string; subtitle: string; url: string}) {
+export function ExternalLinkRow({
+  title,
+  subtitle,
+  url,
+}: {
+  title: string;
+  subtitle: string;
+  url: string;
+}) {
   const {links} = useServices();
   const showToast = useShowToast();
   return (

@@ -1,3 +1,4 @@
+/** Width and height in dp. */
 export interface Size {
   width: number;
   height: number;
@@ -6,6 +7,13 @@ export interface Size {
 export interface Point {
   x: number;
   y: number;
+}
+
+/** One movement of a drag or pinch. Points are offsets in dp from the centre of the view. */
+export interface GestureStep {
+  from: Point;
+  to: Point;
+  scale: number;
 }
 
 export function clamp(value: number, min: number, max: number): number {

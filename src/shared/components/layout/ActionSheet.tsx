@@ -1,5 +1,5 @@
-import {Sheet} from '../../../../shared/components/layout';
-import {DividedList, IconCircle, ListRow, type IconName} from '../../../../shared/components/ui';
+import {DividedList, IconCircle, ListRow, type IconName} from '../ui';
+import {Sheet} from './Sheet';
 
 export interface SheetAction {
   label: string;

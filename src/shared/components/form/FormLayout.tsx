@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {DiscardChangesGuard} from '../../../shared/components/form';
-import {ActionBar, ScreenHeader, ScrollContent} from '../../../shared/components/layout';
-import {Banner, Button} from '../../../shared/components/ui';
+import {ActionBar, ScreenHeader, ScrollContent} from '../layout';
+import {Banner, Button} from '../ui';
+import {DiscardChangesGuard} from './DiscardChangesGuard';
 
 interface FormHeaderProps {
   title: string;

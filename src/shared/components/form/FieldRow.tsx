@@ -1,6 +1,6 @@
 import {Children, type ReactNode} from 'react';
 import {useWindowDimensions} from 'react-native';
-import {Row, Stack} from '../../../../shared/components/layout';
+import {Row, Stack} from '../layout';
 
 interface FieldRowProps {
   /** The width that a field needs at the default text size. */
