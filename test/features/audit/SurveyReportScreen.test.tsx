@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {pressButton} from '../../support/ui/renderApp';
-import {createAppWithCase, enterText} from '../cases/caseScreens';
+import {createAppWithCase} from '../../support/ui/caseScreens';
+import {enterText, pressButton, runAndFlush} from '../../support/ui/interactions';
 
 const REASON = 'Bedroom re-measured';
 
@@ -54,6 +54,19 @@ test('returns a queued survey to the wizard', async () => {
   await openFirstVersion(app);
 
   await pressButton('Return to draft');
+
+  expect(await screen.findByLabelText('Survey steps')).toBeOnTheScreen();
+});
+
+test('offers the wizard when the survey becomes a draft again while its report is open', async () => {
+  const app = await createAppWithCase();
+  app.setOffline(true);
+  const surveyId = await app.sealSurvey();
+  await openFirstVersion(app);
+  await runAndFlush(() => app.session.surveys.returnToDraft(surveyId));
+  await screen.findByText('This survey is a draft again');
+
+  await pressButton('Open draft');
 
   expect(await screen.findByLabelText('Survey steps')).toBeOnTheScreen();
 });

@@ -1,19 +1,13 @@
 import {DAY_MS} from '@dewmark/domain';
-import {fireEvent, screen} from '@testing-library/react-native';
-import {createSignedInApp, createTestApp, pressButton} from '../../support/ui/renderApp';
+import {screen} from '@testing-library/react-native';
+import type {TestUser} from '../../support/organisation';
+import {enterText, pressButton} from '../../support/ui/interactions';
+import {createSignedInApp, createTestApp} from '../../support/ui/renderApp';
 
-async function submitSignIn({
-  orgCode,
-  username,
-  password,
-}: {
-  orgCode: string;
-  username: string;
-  password: string;
-}) {
-  fireEvent.changeText(screen.getByLabelText('Organisation code'), orgCode);
-  fireEvent.changeText(screen.getByLabelText('Username'), username);
-  fireEvent.changeText(screen.getByLabelText('Password'), password);
+async function submitSignIn({orgCode, username, password}: TestUser) {
+  await enterText('Organisation code', orgCode);
+  await enterText('Username', username);
+  await enterText('Password', password);
   await pressButton('Sign in');
 }
 
@@ -60,6 +54,24 @@ test('requires only the organisation code for single sign-on', async () => {
   await pressButton('Use single sign-on');
 
   expect(await screen.findByRole('alert')).toHaveTextContent('Enter your organisation code');
+});
+
+test.each([
+  ['sso_not_configured', 404, 'Single sign-on is not set up'],
+  ['sso_unavailable', 502, 'Your organisation’s sign-in service is not responding'],
+  ['sso_user_not_found', 401, 'No Dewmark login matches your work account'],
+  ['sso_email_unverified', 401, 'Your work account has no verified email address'],
+])('explains the single sign-on refusal %s', async (code, status, expectedTitle) => {
+  const {organisation, services, renderApp} = await createTestApp();
+  services.transport.interceptNext('GET /auth/sso', async () =>
+    Response.json({status, code, title: 'Refused', detail: 'Refused'}, {status}),
+  );
+  await renderApp();
+  await enterText('Organisation code', organisation.orgCode);
+
+  await pressButton('Use single sign-on');
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
 });
 
 test('opens the cached session after 13 days offline', async () => {

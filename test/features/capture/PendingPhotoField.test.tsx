@@ -1,7 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {pressButton} from '../../support/ui/renderApp';
-import {openCaseDetail, saveForm} from '../cases/caseScreens';
-import {capturePhoto} from './renderPhotoField';
+import {openCaseDetail, saveForm} from '../../support/ui/caseScreens';
+import {capturePhoto, pressButton} from '../../support/ui/interactions';
 
 async function openFormWithPhoto() {
   const app = await openCaseDetail();

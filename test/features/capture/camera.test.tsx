@@ -1,10 +1,9 @@
 import {LOW_FREE_SPACE_BYTES} from '@dewmark/domain';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {useEffect} from 'react';
-import {AppState} from 'react-native';
 import type {CameraViewProps} from '../../../src/services/platform';
-import {pressButton} from '../../support/ui/renderApp';
-import {capturePhoto, createPhotoFieldApp} from './renderPhotoField';
+import {capturePhoto, pressButton, returnToForeground} from '../../support/ui/interactions';
+import {createPhotoFieldApp} from './renderPhotoField';
 
 function FailingCameraView({onError}: CameraViewProps) {
   useEffect(() => onError(new Error('The camera is in use')), [onError]);
@@ -60,16 +59,13 @@ test('warns before capture when under 200 MB is free', async () => {
 
 test('opens the camera when the user returns from Settings with the permission granted', async () => {
   const {services, renderPhotoField} = await createPhotoFieldApp();
-  const addAppStateListener = jest.mocked(AppState.addEventListener).mockClear();
   services.camera.setPermission('denied');
   renderPhotoField();
   await pressButton('Take photo');
   await screen.findByText('Enable camera in settings');
 
   services.camera.setPermission('granted');
-  await act(async () =>
-    addAppStateListener.mock.calls.forEach(([, listener]) => listener('active')),
-  );
+  await returnToForeground();
 
   expect(await screen.findByRole('button', {name: 'Capture photo'})).toBeOnTheScreen();
 });

@@ -1,14 +1,10 @@
 import type {Photo} from '@dewmark/domain';
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {render} from '@testing-library/react-native';
-import {RootProviders} from '../../../src/app/providers/RootProviders';
-import {SessionProvider} from '../../../src/app/providers/SessionProvider';
 import {GpsBadge, PhotoField} from '../../../src/features/capture';
 import type {CapturedPhoto} from '../../../src/services/session';
+import {createAppWithCase} from '../../support/ui/caseScreens';
 import {DEVICE_POSITION} from '../../support/ui/fakeAppServices';
-import {pressButton} from '../../support/ui/renderApp';
-import {createAppWithCase} from '../cases/caseScreens';
 
 const Stack = createNativeStackNavigator();
 
@@ -28,24 +24,14 @@ export async function createPhotoFieldApp() {
         <PhotoField caseId={app.caseId} photos={photos} {...callbacks} />
       </>
     );
-    render(
-      <RootProviders services={app.services} sessionManager={app.sessionManager}>
-        <SessionProvider session={app.session}>
-          <NavigationContainer>
-            <Stack.Navigator>
-              <Stack.Screen name="Field" component={FieldScreen} />
-            </Stack.Navigator>
-          </NavigationContainer>
-        </SessionProvider>
-      </RootProviders>,
+    app.renderInSession(
+      <NavigationContainer>
+        <Stack.Navigator>
+          <Stack.Screen name="Field" component={FieldScreen} />
+        </Stack.Navigator>
+      </NavigationContainer>,
     );
   }
 
   return {...app, ...callbacks, renderPhotoField};
-}
-
-/** Ends with the photo under review. */
-export async function capturePhoto(): Promise<void> {
-  await pressButton('Take photo');
-  await pressButton('Capture photo');
 }

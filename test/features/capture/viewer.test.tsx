@@ -1,7 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {buildJpegBytes, buildPhoto} from '../../support/builders';
-import {pressButton} from '../../support/ui/renderApp';
-import {enterText} from '../cases/caseScreens';
+import {enterText, pressButton} from '../../support/ui/interactions';
 import {createPhotoFieldApp} from './renderPhotoField';
 
 test('shows the time, position, accuracy, distance from the pin and hash', async () => {

@@ -1,8 +1,13 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
-import {AppState} from 'react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {buildCaseRecord} from '../../support/builders';
-import {createSignedInApp, pressButton} from '../../support/ui/renderApp';
-import {createAppWithCase, enterText, pressControl} from './caseScreens';
+import {createAppWithCase} from '../../support/ui/caseScreens';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+  returnToForeground,
+} from '../../support/ui/interactions';
+import {createSignedInApp} from '../../support/ui/renderApp';
 
 /** Every filter under test matches 82 Tenter Lane and not 14 Mill Lane. */
 async function renderTwoCases() {
@@ -24,11 +29,6 @@ async function renderTwoCases() {
 async function chooseFilter(pillName: string, optionName: RegExp) {
   await pressButton(pillName);
   await pressControl('radio', optionName);
-}
-
-async function returnToForeground() {
-  const {calls} = jest.mocked(AppState.addEventListener).mock;
-  await act(async () => calls.forEach(([, listener]) => listener('active')));
 }
 
 test('shows the empty state when the user has no cases', async () => {
@@ -66,7 +66,6 @@ test('clears the filters from the no-match state', async () => {
 });
 
 test('updates badges and counts as time passes, with no connection', async () => {
-  jest.mocked(AppState.addEventListener).mockClear();
   const {services, renderApp, setOffline} = await createAppWithCase();
   setOffline(true);
   await renderApp();

@@ -1,14 +1,17 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {pressButton} from '../../support/ui/renderApp';
 import {
   chooseMoreAction,
   createAppWithCase,
-  enterText,
   openCaseDetail,
-  pickValue,
-  pressControl,
   saveForm,
-} from './caseScreens';
+} from '../../support/ui/caseScreens';
+import {
+  enterText,
+  pickValue,
+  pressButton,
+  pressControl,
+  runAndFlush,
+} from '../../support/ui/interactions';
 
 const REGISTERED_PROPERTY = {uprn: '777', address: '9 Bank Top, Halifax', lat: 53.7, lng: -1.8};
 
@@ -91,6 +94,20 @@ test('asks before discarding typed text', async () => {
   await fillNewCase();
 
   await pressButton('Cancel');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('asks before a screen above it discards typed text', async () => {
+  const {session, services, caseId} = await fillNewCase();
+  services.transport.refuseNextItem('validation_failed');
+  await runAndFlush(async () => {
+    await session.cases.editCase(caseId, record => ({...record, tenantName: 'Amina Begum'}));
+    await session.sync.syncNow();
+    services.reminders.pressReminder(caseId);
+  });
+
+  await pressButton('See why');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

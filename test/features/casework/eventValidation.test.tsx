@@ -1,13 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {pressButton} from '../../support/ui/renderApp';
-import {
-  buildInvestigation,
-  chooseMoreAction,
-  enterText,
-  openCaseDetail,
-  pickValue,
-  pressControl,
-} from '../cases/caseScreens';
+import {buildInvestigation, chooseMoreAction, openCaseDetail} from '../../support/ui/caseScreens';
+import {enterText, pickValue, pressButton, pressControl} from '../../support/ui/interactions';
 
 async function fillSafetyWorkForm() {
   const app = await openCaseDetail({events: [buildInvestigation()]});

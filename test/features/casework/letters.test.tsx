@@ -1,15 +1,12 @@
 import {createWorkItem, filterEvents} from '@dewmark/domain';
 import {act, screen} from '@testing-library/react-native';
-import {pressButton} from '../../support/ui/renderApp';
 import {
   buildInvestigation,
   chooseMoreAction,
-  enterText,
   openCaseDetail,
-  pickValue,
-  pressControl,
   saveForm,
-} from '../cases/caseScreens';
+} from '../../support/ui/caseScreens';
+import {enterText, pickValue, pressButton, pressControl} from '../../support/ui/interactions';
 
 async function openLetters(investigation = buildInvestigation()) {
   const app = await openCaseDetail({

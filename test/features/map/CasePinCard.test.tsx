@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {buildCaseRecord} from '../../support/builders';
-import {createSignedInApp, openTab, pressButton} from '../../support/ui/renderApp';
+import {openTab, pressButton} from '../../support/ui/interactions';
+import {createSignedInApp} from '../../support/ui/renderApp';
 
 async function openCaseWithoutPin() {
   const app = await createSignedInApp();

@@ -2,7 +2,8 @@ import type {CaseRecord} from '@dewmark/domain';
 import {fireEvent, screen, within} from '@testing-library/react-native';
 import {processColor} from 'react-native';
 import {buildCaseRecord} from '../../support/builders';
-import {createSignedInApp, openTab, pressButton} from '../../support/ui/renderApp';
+import {openTab, pressButton} from '../../support/ui/interactions';
+import {createSignedInApp} from '../../support/ui/renderApp';
 
 const HALIFAX = {lat: 53.72, lng: -1.86, pinSource: 'api'} as const;
 const BRADFORD = {lat: 53.79, lng: -1.75, pinSource: 'api'} as const;

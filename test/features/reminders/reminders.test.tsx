@@ -1,23 +1,20 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
-import {buildCaseRecord, TEST_NOW} from '../../support/builders';
-import {createTestDevice} from '../../support/testDevice';
-import {createSignedInApp} from '../../support/ui/renderApp';
 import type {NewCaseEvent} from '../../../src/services/session';
+import {TEST_NOW} from '../../support/builders';
+import {createTestDevice} from '../../support/testDevice';
+import {createAppWithCase} from '../../support/ui/caseScreens';
+import {createSignedInApp} from '../../support/ui/renderApp';
 
-async function createAppWithCase(events: NewCaseEvent[] = []) {
-  const app = await createSignedInApp();
-  const caseId = await app.session.cases.createCase(
-    buildCaseRecord({address: '14 Alder Road', reportedAt: TEST_NOW}),
-    events,
-  );
+async function createAppWithReminders(events: NewCaseEvent[] = []) {
+  const app = await createAppWithCase({fields: {reportedAt: TEST_NOW}, events});
   await app.session.sync.syncNow();
   const {getScheduledReminders} = app.services.reminders;
   await waitFor(() => expect(getScheduledReminders()).not.toEqual([]));
-  return {...app, caseId, getScheduledReminders};
+  return {...app, getScheduledReminders};
 }
 
 test('schedules reminders for 09:00 on the due date and on the working day before it', async () => {
-  const {getScheduledReminders} = await createAppWithCase();
+  const {getScheduledReminders} = await createAppWithReminders();
 
   expect(getScheduledReminders()).toMatchObject([
     {title: 'Investigation due Mon 25 Jan', triggerAtMs: Date.parse('2027-01-22T09:00:00Z')},
@@ -26,7 +23,7 @@ test('schedules reminders for 09:00 on the due date and on the working day befor
 });
 
 test('schedules emergency reminders 12 and 2 hours before the deadline', async () => {
-  const {getScheduledReminders} = await createAppWithCase([
+  const {getScheduledReminders} = await createAppWithReminders([
     {type: 'emergencyRaised', wasFoundLater: false, occurredAt: TEST_NOW},
   ]);
 
@@ -37,13 +34,13 @@ test('schedules emergency reminders 12 and 2 hours before the deadline', async (
 });
 
 test('puts no address in a reminder', async () => {
-  const {getScheduledReminders} = await createAppWithCase();
+  const {getScheduledReminders} = await createAppWithReminders();
 
-  expect(JSON.stringify(getScheduledReminders())).not.toContain('Alder');
+  expect(JSON.stringify(getScheduledReminders())).not.toContain('Mill Lane');
 });
 
 test('cancels the reminders on sign-out', async () => {
-  const {sessionManager, getScheduledReminders} = await createAppWithCase();
+  const {sessionManager, getScheduledReminders} = await createAppWithReminders();
 
   await sessionManager.signOut({discardQueue: false});
 
@@ -66,7 +63,7 @@ test('announces an assignment that a background sync receives', async () => {
 });
 
 test('opens Case detail when a reminder is pressed', async () => {
-  const {services, caseId, renderApp} = await createAppWithCase();
+  const {services, caseId, renderApp} = await createAppWithReminders();
   await renderApp();
 
   act(() => services.reminders.pressReminder(caseId));

@@ -1,6 +1,7 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {buildCaseRecord} from '../../support/builders';
-import {createSignedInApp, openTab, pressButton} from '../../support/ui/renderApp';
+import {enterText, openTab, pressButton, pressControl} from '../../support/ui/interactions';
+import {createSignedInApp} from '../../support/ui/renderApp';
 
 async function openSettings(role?: 'lead' | 'admin') {
   const app = await createSignedInApp(role);
@@ -62,7 +63,7 @@ test.each([
 ])('links to $expectedUrl', async ({name, expectedUrl}) => {
   const {services} = await openSettings();
 
-  fireEvent.press(screen.getByRole('link', {name}));
+  await pressControl('link', name);
 
   expect(services.links.openUrl).toHaveBeenCalledWith(expectedUrl);
 });
@@ -71,8 +72,8 @@ test('refuses a short new password at its field', async () => {
   const {organisation} = await openSettings();
   await pressButton('Change password');
 
-  fireEvent.changeText(screen.getByLabelText('Current password'), organisation.surveyor.password);
-  fireEvent.changeText(screen.getByLabelText('New password'), 'short');
+  await enterText('Current password', organisation.surveyor.password);
+  await enterText('New password', 'short');
   await pressButton('Save password');
 
   expect(await screen.findByRole('alert')).toHaveTextContent('Use at least 10 characters');

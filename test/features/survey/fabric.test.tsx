@@ -1,7 +1,7 @@
 import {sortLayers} from '@dewmark/domain';
 import {screen} from '@testing-library/react-native';
-import {pressButton} from '../../support/ui/renderApp';
-import {enterText, pressControl, renderDraft} from './renderWizard';
+import {enterText, pressButton, pressControl} from '../../support/ui/interactions';
+import {renderDraft} from './renderWizard';
 
 async function renderElement(constructionName: RegExp) {
   const {getStoredRecord} = await renderDraft({step: 'fabric'});

@@ -1,17 +1,18 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
-import {pressButton} from '../../support/ui/renderApp';
-import {enterText, pressControl, renderDraft, setWindowSize} from './renderWizard';
+import {screen} from '@testing-library/react-native';
+import {
+  enterText,
+  pickValue,
+  pressButton,
+  pressControl,
+  setWindowSize,
+} from '../../support/ui/interactions';
+import {renderDraft} from './renderWizard';
 
 async function renderAddedHazard(hazardName: string) {
   const app = await renderDraft({step: 'hazards'});
   await pressButton('Add hazard');
   await pressButton(hazardName);
   return app;
-}
-
-async function pickDate(label: string, date: string): Promise<void> {
-  await pressButton(new RegExp(`^${label}:`));
-  await act(async () => fireEvent.changeText(screen.getByTestId('datePicker'), date));
 }
 
 test.each(['tablet', 'phone'] as const)('shows the decision support banner on a %s', async size => {
@@ -52,9 +53,9 @@ test('compares a radon test with the action level', async () => {
 test('stores no end date that is before its start date', async () => {
   const {getStoredRecord} = await renderAddedHazard('Radon');
   await pressButton('Radon test');
-  await pickDate('Start date', '2026-10-01');
+  await pickValue('Start date', '2026-10-01');
 
-  await pickDate('End date', '2026-09-30');
+  await pickValue('End date', '2026-09-30');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Choose a date on or after the start date');
   expect((await getStoredRecord()).radonMeasurements).toMatchObject([{endDate: null}]);
@@ -87,7 +88,7 @@ test('edits a work item that came from a suggestion', async () => {
   await pressButton(/^Trace and repair the leak/);
 
   await pressButton(/^Trace and repair the leak/);
-  await pickDate('Target start', '2027-01-12');
+  await pickValue('Target start', '2027-01-12');
 
   expect((await getStoredRecord()).conclusion.workItems).toMatchObject([
     {kind: 'safety', trade: 'plumber', targetStartDate: '2027-01-12'},

@@ -2,8 +2,8 @@ import {createRoom} from '@dewmark/domain';
 import {screen} from '@testing-library/react-native';
 import {Text} from 'react-native';
 import {buildPhoto, buildReading} from '../../support/builders';
-import {pressButton} from '../../support/ui/renderApp';
-import {createWizardApp, enterText} from './renderWizard';
+import {enterText, pressButton} from '../../support/ui/interactions';
+import {createWizardApp} from './renderWizard';
 
 const ROOM_COUNT = 30;
 const PHOTOS_PER_ROOM = 5;

@@ -1,7 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildReading} from '../../support/builders';
-import {pressButton} from '../../support/ui/renderApp';
-import {renderDraft, setWindowSize} from './renderWizard';
+import {pressButton, setWindowSize} from '../../support/ui/interactions';
+import {renderDraft} from './renderWizard';
 
 test('goes to the previous step on the system Back', async () => {
   const {navigation} = await renderDraft({step: 'fabric'});

@@ -1,8 +1,8 @@
 import {act, screen, within} from '@testing-library/react-native';
 import {addRoom, buildPhoto, buildReading} from '../../support/builders';
 import {createTestDevice, type TestDevice} from '../../support/testDevice';
-import {pressButton} from '../../support/ui/renderApp';
-import {createWizardApp, enterText, pressControl} from './renderWizard';
+import {enterText, pressButton, pressControl} from '../../support/ui/interactions';
+import {createWizardApp} from './renderWizard';
 
 const devices: TestDevice[] = [];
 

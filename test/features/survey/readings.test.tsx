@@ -1,8 +1,14 @@
 import {createRoom, type Reading} from '@dewmark/domain';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildReading} from '../../support/builders';
-import {pressButton} from '../../support/ui/renderApp';
-import {enterText, pressControl, renderDraft, setWindowSize} from './renderWizard';
+import {
+  enterText,
+  pickValue,
+  pressButton,
+  pressControl,
+  setWindowSize,
+} from '../../support/ui/interactions';
+import {renderDraft} from './renderWizard';
 
 async function renderReading(fields: Partial<Reading> = {}) {
   const readings = [buildReading({roomId: 'bedroom', ...fields})];
@@ -78,8 +84,7 @@ test('remembers the instrument for the next survey', async () => {
   const {session, caseId, openWizard, getStoredRecord} = await renderReading();
   await pressButton(/^Thermo-hygrometer/);
   await enterText('Make and model', 'Hygro 605');
-  await pressButton('Last calibrated: Choose');
-  fireEvent.changeText(screen.getByTestId('datePicker'), '2026-11-02');
+  await pickValue('Last calibrated', '2026-11-02');
   await pressButton('Close');
   const nextSurveyId = await act(() => session.surveys.startSurvey(caseId));
   await openWizard(nextSurveyId);

@@ -1,38 +1,31 @@
-import type {CaseRecord, SurveyRecord, SurveyStep} from '@dewmark/domain';
+import type {SurveyRecord, SurveyStep} from '@dewmark/domain';
 import {createNavigationContainerRef, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {Dimensions} from 'react-native';
+import {act, screen} from '@testing-library/react-native';
 import type {StackRoutes} from '../../../src/app/navigation/types';
-import {RootProviders} from '../../../src/app/providers/RootProviders';
-import {SessionProvider} from '../../../src/app/providers/SessionProvider';
 import {SurveyWizardScreen} from '../../../src/features/survey';
 import {addRequiredContent, buildCaseRecord} from '../../support/builders';
 import {requireValue} from '../../support/testDevice';
-import {createSignedInApp, getSession, WINDOW_SIZES} from '../../support/ui/renderApp';
+import {setWindowSize} from '../../support/ui/interactions';
+import {createSignedInApp, getSession} from '../../support/ui/renderApp';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 const EmptyScreen = () => null;
 
-export function setWindowSize(name: keyof typeof WINDOW_SIZES): void {
-  act(() => Dimensions.set({window: {...WINDOW_SIZES[name], scale: 2, fontScale: 1}}));
-}
-
 interface DraftOptions {
   /** Added to a draft that already has the room `bedroom` and scores for damp and mould. */
   fields?: Partial<SurveyRecord>;
-  caseFields?: Partial<CaseRecord>;
   step?: SurveyStep;
 }
 
 /** Returns a signed-in app with one draft. Its stack holds the wizard between two empty screens. */
-export async function createWizardApp({fields, caseFields, step = 'property'}: DraftOptions = {}) {
+export async function createWizardApp({fields, step = 'property'}: DraftOptions = {}) {
   const app = await createSignedInApp();
   const {services, sessionManager} = app;
   const navigation = createNavigationContainerRef<StackRoutes>();
 
   const {cases, surveys} = app.session;
-  const caseId = await cases.createCase(buildCaseRecord(caseFields));
+  const caseId = await cases.createCase(buildCaseRecord());
   const surveyId = await surveys.startSurvey(caseId);
   await surveys.editSurvey(surveyId, record => ({...addRequiredContent(record), ...fields}));
   await surveys.saveStep(surveyId, step);
@@ -44,18 +37,14 @@ export async function createWizardApp({fields, caseFields, step = 'property'}: D
 
   async function renderWizard(id = surveyId) {
     setWindowSize('tablet');
-    render(
-      <RootProviders services={services} sessionManager={sessionManager}>
-        <SessionProvider session={getSession(sessionManager)}>
-          <NavigationContainer ref={navigation}>
-            <Stack.Navigator screenOptions={{headerShown: false}}>
-              <Stack.Screen name="Tabs" component={EmptyScreen} />
-              <Stack.Screen name="SurveyWizard" component={SurveyWizardScreen} />
-              <Stack.Screen name="SurveyReport" component={EmptyScreen} />
-            </Stack.Navigator>
-          </NavigationContainer>
-        </SessionProvider>
-      </RootProviders>,
+    app.renderInSession(
+      <NavigationContainer ref={navigation}>
+        <Stack.Navigator screenOptions={{headerShown: false}}>
+          <Stack.Screen name="Tabs" component={EmptyScreen} />
+          <Stack.Screen name="SurveyWizard" component={SurveyWizardScreen} />
+          <Stack.Screen name="SurveyReport" component={EmptyScreen} />
+        </Stack.Navigator>
+      </NavigationContainer>,
     );
     await openWizard(id);
   }
@@ -84,12 +73,4 @@ export async function renderDraft(options?: DraftOptions) {
   const app = await createWizardApp(options);
   await app.renderWizard();
   return app;
-}
-
-export async function enterText(label: string, text: string): Promise<void> {
-  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-}
-
-export async function pressControl(role: 'radio' | 'checkbox' | 'tab', name: string | RegExp) {
-  await act(async () => fireEvent.press(screen.getByRole(role, {name})));
 }

@@ -1,8 +1,8 @@
 import {createRoom} from '@dewmark/domain';
 import {screen} from '@testing-library/react-native';
 import {buildPhoto, buildReading} from '../../support/builders';
-import {pressButton} from '../../support/ui/renderApp';
-import {enterText, renderDraft} from './renderWizard';
+import {enterText, pressButton} from '../../support/ui/interactions';
+import {renderDraft} from './renderWizard';
 
 function buildRooms(names: string[]) {
   return names.map(name => createRoom({id: name, name}));
@@ -34,26 +34,45 @@ test('refuses a 61st room and names the limit', async () => {
   expect((await getStoredRecord()).rooms).toHaveLength(60);
 });
 
-test('undoes the deletion of a room with its reading and photo, and keeps a later edit', async () => {
-  const photo = buildPhoto();
-  const {getStoredRecord} = await renderDraft({
-    step: 'rooms',
-    fields: {
-      rooms: buildRooms(['Hall', 'Kitchen']),
-      readings: [buildReading({roomId: 'Hall', photoIds: [photo.id]})],
-      photos: [photo],
-    },
+describe('deleting a room', () => {
+  async function deleteHall() {
+    const photo = buildPhoto();
+    const {getStoredRecord} = await renderDraft({
+      step: 'rooms',
+      fields: {
+        rooms: buildRooms(['Hall', 'Kitchen']),
+        readings: [buildReading({roomId: 'Hall', photoIds: [photo.id]})],
+        photos: [photo],
+      },
+    });
+    await pressButton('Delete Hall');
+    return {photo, getStoredRecord};
+  }
+
+  test('deletes its reading and photo', async () => {
+    const {getStoredRecord} = await deleteHall();
+
+    expect(await getStoredRecord()).toMatchObject({readings: [], photos: []});
   });
-  await pressButton('Delete Hall');
-  expect(await getStoredRecord()).toMatchObject({readings: [], photos: []});
-  await enterText('Room name', 'Scullery');
 
-  await pressButton('Undo');
+  test('Undo restores its reading and photo', async () => {
+    const {photo, getStoredRecord} = await deleteHall();
 
-  expect(await getStoredRecord()).toMatchObject({
-    rooms: [{name: 'Hall'}, {name: 'Scullery'}],
-    readings: [{photoIds: [photo.id]}],
-    photos: [photo],
+    await pressButton('Undo');
+
+    expect(await getStoredRecord()).toMatchObject({
+      readings: [{photoIds: [photo.id]}],
+      photos: [photo],
+    });
+  });
+
+  test('Undo keeps a later edit', async () => {
+    const {getStoredRecord} = await deleteHall();
+    await enterText('Room name', 'Scullery');
+
+    await pressButton('Undo');
+
+    expect((await getStoredRecord()).rooms).toMatchObject([{name: 'Hall'}, {name: 'Scullery'}]);
   });
 });
 

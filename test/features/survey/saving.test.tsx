@@ -1,8 +1,9 @@
 import {createObservation, createRoom} from '@dewmark/domain';
+import {StackActions} from '@react-navigation/native';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildCaseRecord} from '../../support/builders';
-import {pressButton} from '../../support/ui/renderApp';
-import {enterText, pressControl, renderDraft} from './renderWizard';
+import {enterText, pressButton, pressControl, runAndFlush} from '../../support/ui/interactions';
+import {renderDraft} from './renderWizard';
 
 const OUTBOX_WRITE_PATTERN = /INTO outbox/;
 
@@ -88,6 +89,36 @@ describe('when the disk is full', () => {
 
     expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
     expect(navigation.getCurrentRoute()?.name).toBe('SurveyWizard');
+  });
+
+  test('asks before a screen above it removes the wizard', async () => {
+    const {navigation, surveyId} = await renderFailedSave();
+    await runAndFlush(() => navigation.navigate('SurveyReport', {surveyId}));
+
+    await runAndFlush(() => navigation.dispatch(StackActions.popTo('Tabs')));
+
+    expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+    expect(navigation.getCurrentRoute()?.name).toBe('SurveyWizard');
+  });
+
+  test('closes once the user accepts the loss', async () => {
+    const {navigation} = await renderFailedSave();
+    await pressButton('Close');
+
+    await pressButton('Lose changes');
+
+    expect(navigation.getCurrentRoute()?.name).toBe('Tabs');
+  });
+
+  test('does not ask about the edits of a discarded draft', async () => {
+    const {services, navigation} = await renderFailedSave();
+    await pressControl('tab', /Review/);
+    services.disk.failingStatementPattern = null;
+
+    await pressButton('Discard draft');
+    await pressButton('Discard');
+
+    expect(navigation.getCurrentRoute()?.name).toBe('Tabs');
   });
 
   test('does not finalise the survey without the unsaved edits', async () => {

@@ -73,7 +73,7 @@ function createFakeReminderService() {
   };
 }
 
-/** Confirm it with `fireEvent.changeText(screen.getByTestId('datePicker'), value)`. */
+/** `pickValue` confirms it. */
 function FakeDatePicker({value, onConfirm}: DatePickerProps) {
   return <TextInput testID="datePicker" value={value} onChangeText={onConfirm} />;
 }

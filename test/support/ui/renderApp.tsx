@@ -1,15 +1,20 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {Dimensions} from 'react-native';
+import {act, render} from '@testing-library/react-native';
+import type {ReactElement} from 'react';
+import initSqlJs from 'sql.js';
 import {App} from '../../../App';
 import {getSessionManager} from '../../../src/app/getSessionManager';
+import {RootProviders} from '../../../src/app/providers/RootProviders';
+import {SessionProvider} from '../../../src/app/providers/SessionProvider';
 import type {Session, SessionManager} from '../../../src/services/session';
 import {createInMemoryServer} from '../inMemoryServer';
 import {createTestOrganisation} from '../organisation';
 import {createFakeAppServices} from './fakeAppServices';
-
-export const WINDOW_SIZES = {phone: {width: 390, height: 844}, tablet: {width: 1180, height: 820}};
+import {runAndFlush, setWindowSize} from './interactions';
 
 const sessionManagers: SessionManager[] = [];
+
+// Compiling WebAssembly takes real time, which a wait on fake timers does not allow for.
+beforeAll(() => initSqlJs());
 
 afterEach(async () => {
   await act(() => Promise.all(sessionManagers.splice(0).map(manager => manager.close())));
@@ -40,10 +45,18 @@ export async function createTestApp() {
       server.switches.isOffline = isOffline;
       act(() => services.connectivity.setOnline(!isOffline));
     },
-    async renderApp(windowSize: keyof typeof WINDOW_SIZES = 'phone') {
-      Dimensions.set({window: {...WINDOW_SIZES[windowSize], scale: 2, fontScale: 1}});
+    async renderApp() {
+      setWindowSize('phone');
       render(<App services={services} />);
-      await act(sessionManager.restoreSession);
+      await runAndFlush(sessionManager.restoreSession);
+    },
+    /** Renders `element` in place of the app's navigator. */
+    renderInSession(element: ReactElement) {
+      render(
+        <RootProviders services={services} sessionManager={sessionManager}>
+          <SessionProvider session={getSession(sessionManager)}>{element}</SessionProvider>
+        </RootProviders>,
+      );
     },
   };
 }
@@ -56,14 +69,4 @@ export async function createSignedInApp(role: 'surveyor' | 'lead' | 'admin' = 's
   const session = getSession(app.sessionManager);
   await session.sync.syncNow();
   return {...app, session};
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', {name, disabled: false});
-  await act(async () => fireEvent.press(button));
-}
-
-export async function openTab(name: 'Cases' | 'Map' | 'Sync' | 'Settings'): Promise<void> {
-  const tab = await screen.findByRole('tab', {name});
-  await act(async () => fireEvent.press(tab));
 }

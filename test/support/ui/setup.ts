@@ -1,11 +1,15 @@
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
-import {configure} from '@testing-library/react-native';
 
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// A test's first render loads React Native's modules, which is slow on a busy machine.
-configure({asyncUtilTimeout: 15_000});
+// Timers then fire only while a test waits, inside `act`, and a delay takes no real time.
+beforeEach(() => {
+  jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']});
+});
+
+// React's development build captures a stack for each element, and Jest raises this limit to 100.
+Error.stackTraceLimit = 10;

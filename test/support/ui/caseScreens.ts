@@ -1,8 +1,9 @@
 import type {CaseRecord, Role, SurveyRecord} from '@dewmark/domain';
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import type {NewCaseEvent} from '../../../src/services/session';
-import {addRequiredContent, buildCaseRecord} from '../../support/builders';
-import {createSignedInApp, pressButton} from '../../support/ui/renderApp';
+import {addRequiredContent, buildCaseRecord} from '../builders';
+import {pressButton} from './interactions';
+import {createSignedInApp} from './renderApp';
 
 interface CaseAppOptions {
   role?: Role;
@@ -39,22 +40,6 @@ export async function openCaseDetail(options?: CaseAppOptions) {
   const app = await createAppWithCase(options);
   await app.renderCaseDetail();
   return app;
-}
-
-export async function pressControl(role: 'radio' | 'checkbox' | 'switch', name: string | RegExp) {
-  const control = await screen.findByRole(role, {name});
-  await act(async () => fireEvent.press(control));
-}
-
-export async function enterText(label: string, text: string): Promise<void> {
-  const textInput = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(textInput, text));
-}
-
-/** `value` is "YYYY-MM-DD" for a date field and "HH:mm" for a time field. */
-export async function pickValue(label: string, value: string): Promise<void> {
-  await pressButton(new RegExp(`^${label}: `));
-  await act(async () => fireEvent.changeText(screen.getByTestId('datePicker'), value));
 }
 
 export async function chooseMoreAction(name: RegExp): Promise<void> {
