@@ -1,8 +1,8 @@
 import {createCase, openCase} from '../pages/cases';
+import {pressButton} from '../pages/controls';
 import {
   addFirstReading,
   finaliseSurvey,
-  pressButton,
   scoreHazards,
   startSurvey,
   waitUntilSaved,

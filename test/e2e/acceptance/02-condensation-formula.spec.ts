@@ -1,5 +1,6 @@
-import {expect, test} from '../app/survey/fixtures';
-import {fillFields, openStep, pressButton} from '../pages/wizard';
+import {fillFields, pressButton} from '../pages/controls';
+import {expect, test} from '../support/wizardFixtures';
+import {openStep} from '../pages/wizard';
 
 test('shows a dew point of 12.0 °C and an fRsi of 0.60', async ({wizardPage: page}) => {
   await openStep(page, 'Readings');

@@ -1,5 +1,6 @@
-import {expect, test} from '../app/survey/fixtures';
-import {fillFields, openStep, pressButton} from '../pages/wizard';
+import {fillFields, pressButton} from '../pages/controls';
+import {expect, test} from '../support/wizardFixtures';
+import {openStep} from '../pages/wizard';
 
 test('shows a U-value of 2.70 for 100 mm at 0.5 W/mK', async ({wizardPage: page}) => {
   await openStep(page, 'Fabric');

@@ -1,5 +1,6 @@
-import {expect, test} from '../app/survey/fixtures';
-import {addFirstReading, openStep, pressButton, scoreHazards} from '../pages/wizard';
+import {pressButton} from '../pages/controls';
+import {expect, test} from '../support/wizardFixtures';
+import {addFirstReading, openStep, scoreHazards} from '../pages/wizard';
 
 test('blocks Finalise and names the reading that has no photo', async ({wizardPage: page}) => {
   await addFirstReading(page, {photoCount: 0});

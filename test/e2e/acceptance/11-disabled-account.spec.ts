@@ -1,6 +1,6 @@
 import {expect, test} from '../support/fixtures';
 
-test('11. a disabled account gets the disabled message at sign-in', async ({
+test('a disabled account gets the disabled message at sign-in', async ({
   api,
   device,
   organisation,

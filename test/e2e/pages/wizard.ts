@@ -1,5 +1,6 @@
 import {expect, type Page} from '@playwright/test';
 import {takePhoto} from './camera';
+import {chooseOption, fillFields, pressButton} from './controls';
 
 type StepName = 'Property' | 'Rooms' | 'Readings' | 'Fabric' | 'Hazards' | 'Review';
 
@@ -10,21 +11,6 @@ const READING_VALUES = {
   'Surface temperature': '12',
   'External temperature': '0',
 };
-
-export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', {name, exact: true}).click();
-}
-
-export async function chooseOption(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('radio', {name, exact: true}).click();
-}
-
-/** `values` is keyed by field label. */
-export async function fillFields(page: Page, values: Record<string, string>): Promise<void> {
-  for (const [name, value] of Object.entries(values)) {
-    await page.getByRole('textbox', {name, exact: true}).fill(value);
-  }
-}
 
 /** Starts a blank survey from Case detail. */
 export async function startSurvey(page: Page): Promise<void> {

@@ -1,7 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import {openCase} from '../../pages/cases';
+import {pressButton} from '../../pages/controls';
 import {getHeading, openAudit, openReport, verifyChain} from '../../pages/report';
-import {pressButton} from '../../pages/wizard';
 import {expect, test} from '../../support/fixtures';
 import {createSealedCase, tamperWithNextPull} from './sealedCase';
 

@@ -9,15 +9,10 @@ import {
   takePhoto,
 } from '../../pages/camera';
 import {openCase} from '../../pages/cases';
-import {
-  addFirstReading,
-  chooseOption,
-  fillFields,
-  pressButton,
-  startSurvey,
-} from '../../pages/wizard';
+import {chooseOption, fillFields, pressButton} from '../../pages/controls';
+import {addFirstReading, startSurvey} from '../../pages/wizard';
 import {VIEWPORTS} from '../../support/baseConfig';
-import {expect, test} from '../survey/fixtures';
+import {expect, test} from '../../support/wizardFixtures';
 
 test('syncs a marked-up camera photo and a library photo with their GPS results', async ({
   page,

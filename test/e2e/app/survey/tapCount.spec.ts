@@ -1,7 +1,8 @@
 import type {Page} from '@playwright/test';
 import {takePhoto} from '../../pages/camera';
 import {openCase} from '../../pages/cases';
-import {chooseOption, openListItem, pressButton, startSurvey} from '../../pages/wizard';
+import {chooseOption, pressButton} from '../../pages/controls';
+import {openListItem, startSurvey} from '../../pages/wizard';
 import {VIEWPORTS} from '../../support/baseConfig';
 import {expect, test} from '../../support/fixtures';
 
@@ -98,7 +99,6 @@ for (const viewportName of ['tablet', 'phone'] as const) {
 
       const pressCount = await getPressCount();
       testInfo.annotations.push({type: 'pressCount', description: String(pressCount)});
-      console.log(`${pressCount} presses on a ${viewportName}`);
       expect(pressCount).toBeLessThanOrEqual(MAX_PRESS_COUNT);
       await expect
         .poll(async () => (await api.getCase(caseId)).surveys[0])

@@ -1,8 +1,9 @@
 import {createSealedCase, tamperWithNextPull} from '../../app/audit/sealedCase';
 import {openPhoto} from '../../pages/camera';
 import {openCase} from '../../pages/cases';
+import {fillFields, pressButton} from '../../pages/controls';
 import {getVisibleText, openAudit, openReport, verifyChain} from '../../pages/report';
-import {completeMinimalSurvey, fillFields, pressButton, startSurvey} from '../../pages/wizard';
+import {completeMinimalSurvey, startSurvey} from '../../pages/wizard';
 import {expect, test} from '../../support/fixtures';
 import {getSeededAccount} from '../../support/seededAccounts';
 

@@ -1,10 +1,5 @@
-import {
-  chooseMoreAction,
-  createCase,
-  getCaseRow,
-  openCase,
-  reloadAndOpenCase,
-} from '../../pages/cases';
+import {createCase, getCaseRow, openCase} from '../../pages/cases';
+import {pressButton} from '../../pages/controls';
 import {expect, test} from '../../support/fixtures';
 import {getSeededAccount} from '../../support/seededAccounts';
 
@@ -46,8 +41,7 @@ test('case detail', async ({page, device, saveScreenshot}) => {
   await page.getByRole('button', {name: 'More actions'}).click();
   await saveScreenshot('case-detail-more');
 
-  await reloadAndOpenCase(page, '14 Alder Road');
-  await chooseMoreAction(page, 'Edit case');
+  await pressButton(page, /^Edit case/);
   await expect(page.getByRole('button', {name: 'Save case'})).toBeVisible();
   await saveScreenshot('case-edit');
 });

@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 import {takePhoto} from '../../pages/camera';
-import {chooseMoreAction, getCaseRow, openCase, reloadAndOpenCase} from '../../pages/cases';
+import {chooseMoreAction, getCaseRow, openCase} from '../../pages/cases';
+import {chooseOption, fillFields, pressButton} from '../../pages/controls';
 import {expect, test} from '../../support/fixtures';
 import {getSeededAccount} from '../../support/seededAccounts';
 
@@ -53,7 +54,8 @@ test('event forms', async ({page, saveScreenshot}) => {
 });
 
 test('investigation', async ({page, saveScreenshot}) => {
-  await reloadAndOpenCase(page, '37 Shuttle Row');
+  await page.getByRole('searchbox').fill('37 Shuttle Row');
+  await openCase(page, '37 Shuttle Row');
   await page.getByRole('button', {name: 'Record milestone done'}).click();
   await expect(getCancelButton(page)).toBeVisible();
   await saveScreenshot('event-investigation');
@@ -95,4 +97,24 @@ test('letters', async ({page, saveScreenshot}) => {
   await saveScreenshot('letter-safety-advice-question');
   await page.getByRole('radio', {name: 'Safe to stay', exact: true}).click();
   await saveScreenshot('letter-safety-advice');
+
+  await pressButton(page, 'Go back');
+  await pressButton(page, 'Record milestone done');
+  await pressButton(page, /^Record safety work done/);
+  await pressButton(page, 'Save');
+  await chooseMoreAction(page, 'Letters to the tenant');
+  await chooseOption(page, 'Work update');
+  await saveScreenshot('letter-work-update');
+});
+
+test('letter of no further action', async ({page, saveScreenshot}) => {
+  await openCase(page, '82 Tenter Lane');
+  await pressButton(page, 'Record milestone done');
+  await chooseOption(page, 'No hazard');
+  await fillFields(page, {Findings: 'Every room held 19 °C with the heating on.'});
+  await pressButton(page, 'Save');
+  await chooseMoreAction(page, 'Letters to the tenant');
+  await chooseOption(page, 'No further action');
+  await fillFields(page, {'Why no further action is needed': 'The heating works as it should.'});
+  await saveScreenshot('letter-no-further-action');
 });

@@ -1,15 +1,7 @@
 import {expect} from '@playwright/test';
 import {takePhoto} from '../../pages/camera';
-import {
-  addFirstReading,
-  chooseOption,
-  fillFields,
-  openListItem,
-  openStep,
-  pressButton,
-  scoreHazards,
-  showList,
-} from '../../pages/wizard';
+import {chooseOption, fillFields, pressButton} from '../../pages/controls';
+import {addFirstReading, openListItem, openStep, scoreHazards, showList} from '../../pages/wizard';
 import {scrollToText, test} from './surveyFixtures';
 
 test('property, rooms, readings and review', async ({wizardPage: page, captureWizard}) => {

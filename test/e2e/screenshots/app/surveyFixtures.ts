@@ -1,5 +1,5 @@
 import {expect, type Page} from '@playwright/test';
-import {test as baseTest} from '../../app/survey/fixtures';
+import {test as baseTest} from '../../support/wizardFixtures';
 import {waitUntilSaved} from '../../pages/wizard';
 
 export const test = baseTest.extend<{captureWizard(name: string): Promise<void>}>({

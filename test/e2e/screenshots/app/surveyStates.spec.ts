@@ -1,34 +1,20 @@
 import {expect, type Page} from '@playwright/test';
 import {openCase} from '../../pages/cases';
+import {chooseOption, fillFields, pressButton} from '../../pages/controls';
 import {
   addFirstReading,
-  chooseOption,
   completeMinimalSurvey,
-  fillFields,
   finaliseSurvey,
   openStep,
-  pressButton,
   scoreHazards,
   startSurvey,
 } from '../../pages/wizard';
 import type {Credentials, Device} from '../../support/device';
+import {failStatements} from './failStatements';
 import {scrollToText, test} from './surveyFixtures';
 
 const ADDRESS_LINE = 'Flat 112, Sir Bartholomew Featherstonehaugh Memorial Court';
 const ADDRESS = `${ADDRESS_LINE}, 240 Upper Northumberland Avenue, Chapel Allerton, Leeds LS7 4QP`;
-
-/** Makes the preview's database worker refuse every write to the outbox. */
-async function simulateFullDisk(page: Page): Promise<void> {
-  await page.evaluate(() => {
-    const {postMessage} = Worker.prototype;
-    Worker.prototype.postMessage = function (request) {
-      if (request.command.sql?.includes('INTO outbox')) {
-        throw new Error('SQLITE_FULL: database or disk is full');
-      }
-      postMessage.call(this, request);
-    };
-  });
-}
 
 test('a revisit, an undo and a failed save', async ({
   wizardPage: page,
@@ -54,7 +40,7 @@ test('a revisit, an undo and a failed save', async ({
   await scrollToText(page, 'Photo evidence');
   await captureWizard('survey-revisit-reading');
 
-  await simulateFullDisk(page);
+  await failStatements(page, 'INTO outbox');
   await fillFields(page, {'Surface temperature': '16.5'});
   await expect(page.getByText('Changes not saved')).toBeVisible();
   await saveScreenshot('survey-save-failed');

@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
-import {openCase} from '../../pages/cases';
-import {startSurvey} from '../../pages/wizard';
-import {test as baseTest} from '../../support/fixtures';
+import {openCase} from '../pages/cases';
+import {startSurvey} from '../pages/wizard';
+import {test as baseTest} from './fixtures';
 
 export const test = baseTest.extend<{wizardPage: Page}>({
   /** The surveyor's device, with a new survey of 14 Alder Road open at its first step. */
@@ -14,4 +14,4 @@ export const test = baseTest.extend<{wizardPage: Page}>({
   },
 });
 
-export {expect} from '../../support/fixtures';
+export {expect} from './fixtures';
