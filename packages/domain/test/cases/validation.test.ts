@@ -170,6 +170,14 @@ describe('validateCaseEvent', () => {
   });
 });
 
+test('refuses a work target in a year that the API does not accept', () => {
+  const workItems = [{...SAFETY_ITEM, targetFinishDate: '2200-01-01'}];
+
+  expect(validateEvent(buildInvestigation('2027-01-11', {workItems}), [])).toEqual({
+    'workItems.0.targetFinishDate': 'Enter a year from 1970 to 2199',
+  });
+});
+
 describe('validateCaseRecord', () => {
   const now = '2027-01-12T12:00:00.000Z';
   const caseRecord = createCaseRecord({
@@ -197,6 +205,7 @@ describe('validateCaseRecord', () => {
     ['lng', 'A map pin needs both a latitude and a longitude', {lat: 53.8}],
     ['lat', 'Enter a value from −90 to 90', {lat: 91, lng: 0}],
     ['appointmentAt', 'Enter a valid date and time', {appointmentAt: 'soon'}],
+    ['appointmentAt', 'Enter a year from 1970 to 2199', {appointmentAt: '1969-12-31T09:00:00Z'}],
   ])('reports at %s: %s', (field, expectedMessage, overrides) => {
     expect(validateCaseRecord({...caseRecord, ...overrides}, now)).toEqual({
       [field]: expectedMessage,

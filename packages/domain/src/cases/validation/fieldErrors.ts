@@ -1,6 +1,10 @@
 import {LIMITS} from '../../limits';
 import {formatNumber} from '../../text';
-import {isCalendarDate} from '../../time';
+import {isCalendarDate, parseCalendarDate} from '../../time';
+
+/** The years that the API accepts. */
+const MIN_YEAR = 1970;
+const MAX_YEAR = 2199;
 
 /** Messages for the user by field path, such as `reason` or `workItems.0.description`. */
 export type FieldErrors = Record<string, string>;
@@ -28,12 +32,22 @@ export function checkRequiredText(
   return text.trim() === '' ? emptyMessage : checkLength(text, maxLength);
 }
 
+function checkYear(date: Date): string | null {
+  const year = date.getUTCFullYear();
+  return year < MIN_YEAR || year > MAX_YEAR ? `Enter a year from ${MIN_YEAR} to ${MAX_YEAR}` : null;
+}
+
 export function checkDate(date: string | null): string | null {
-  return date === null || isCalendarDate(date) ? null : 'Enter a valid date';
+  if (date === null) {
+    return null;
+  }
+  return isCalendarDate(date) ? checkYear(parseCalendarDate(date)) : 'Enter a valid date';
 }
 
 export function checkInstant(instant: string | null): string | null {
-  return instant !== null && Number.isNaN(Date.parse(instant))
-    ? 'Enter a valid date and time'
-    : null;
+  if (instant === null) {
+    return null;
+  }
+  const date = new Date(instant);
+  return Number.isNaN(date.getTime()) ? 'Enter a valid date and time' : checkYear(date);
 }

@@ -44,7 +44,7 @@ export function validateCaseRecord(caseRecord: CaseRecord, now: string): FieldEr
     address: checkRequiredText(caseRecord.address, 'Enter the address', LIMITS.addressLength),
     ...checkPin(caseRecord),
     hazardTypes: caseRecord.hazardTypes.length > 0 ? null : 'Choose at least one hazard',
-    reportedAt: checkInstant(caseRecord.reportedAt) ?? checkReportedAt(caseRecord.reportedAt, now),
+    reportedAt: checkReportedAt(caseRecord.reportedAt, now) ?? checkInstant(caseRecord.reportedAt),
     externalRef: checkLength(caseRecord.externalRef ?? '', LIMITS.nameLength),
     reportedProblem: checkLength(caseRecord.reportedProblem),
     tenantName: checkLength(caseRecord.tenantName, LIMITS.nameLength),
