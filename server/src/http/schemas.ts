@@ -1,11 +1,42 @@
-import {getKeys, LIMITS, type NumberRange, parseUprn, RANGES, sanitizeText} from '@dewmark/domain';
+import {
+  formatNumber,
+  getKeys,
+  LIMITS,
+  type NumberRange,
+  parseUprn,
+  RANGES,
+  sanitizeText,
+} from '@dewmark/domain';
 import {z} from 'zod';
 
-const EARLIEST_DATE = '1970-01-01';
-const LATEST_DATE = '2200-01-01';
+const MIN_YEAR = 1970;
+const MAX_YEAR = 2199;
+const UNSUPPORTED_DATE_MESSAGE = `Enter a year from ${MIN_YEAR} to ${MAX_YEAR}`;
 const MAX_EMAIL_LENGTH = 254;
 const DEFAULT_PAGE_SIZE = 100;
 const MAX_PAGE_SIZE = 500;
+
+/** The app and the console show these messages beside a field. Undefined keeps Zod's own. */
+function describeRangeIssue(issue: z.core.$ZodRawIssue): string | undefined {
+  if (issue.code === 'too_big' && issue.origin === 'string') {
+    return `Use at most ${formatNumber(Number(issue.maximum))} characters`;
+  }
+  if (issue.code === 'too_big' && issue.origin === 'number') {
+    return `Enter ${issue.maximum} or less`;
+  }
+  if (issue.code === 'too_small' && issue.origin === 'number') {
+    return issue.inclusive ? `Enter ${issue.minimum} or more` : `Enter more than ${issue.minimum}`;
+  }
+  return undefined;
+}
+
+z.config({customError: describeRangeIssue});
+
+/** PostgreSQL has no year 0, and the day after 9999-12-31 has no four-digit year. */
+function isSupportedDate(isoText: string): boolean {
+  const year = Number(isoText.slice(0, 4));
+  return year >= MIN_YEAR && year <= MAX_YEAR;
+}
 
 export function createEnumSchema<Key extends string>(labels: Readonly<Record<Key, unknown>>) {
   return z.enum(getKeys(labels));
@@ -48,15 +79,15 @@ export const addressSchema = createTextSchema(LIMITS.addressLength).trim().min(1
 export const childIdSchema = nameSchema.min(1);
 export const latSchema = createNumberSchema(RANGES.lat);
 export const lngSchema = createNumberSchema(RANGES.lng);
-export const dateSchema = z.iso.date();
+export const dateSchema = z.iso
+  .date({abort: true})
+  .refine(isSupportedDate, UNSUPPORTED_DATE_MESSAGE);
 export const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/, 'Expected 64 lower-case hex digits');
 
 /** Accepts any UTC offset and normalises to UTC with milliseconds. */
 export const instantSchema = z.iso
   .datetime({offset: true, abort: true})
-  .refine(instant => instant >= EARLIEST_DATE && instant < LATEST_DATE, {
-    message: `Expected an instant between ${EARLIEST_DATE} and ${LATEST_DATE}`,
-  })
+  .refine(isSupportedDate, UNSUPPORTED_DATE_MESSAGE)
   .overwrite(instant => new Date(instant).toISOString());
 
 export const uprnSchema = z

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {createWorkItem} from '@dewmark/domain';
 import {expect, test} from 'vitest';
 import type {Case} from '../../src/modules/cases/schemas';
 import {VISITED_AT} from '../support/builders';
@@ -128,3 +129,17 @@ test('reopens a closed case for an emergency', async () => {
 
   expect([closure.body.status, emergency.body.status]).toEqual(['closed', 'open']);
 });
+
+test.each(['0000-01-01', '0027-01-20', '9999-12-31'])(
+  'refuses a work item with the target date %s',
+  async targetFinishDate => {
+    const {surveyor, caseId} = await createAssignedCase(server);
+    const workItems = [
+      {...createWorkItem({id: 'fan'}), description: 'Fit a fan', targetFinishDate},
+    ];
+
+    const {body} = await recordEvent(surveyor, caseId, {...INVESTIGATION, workItems});
+
+    expect(body.errors).toMatchObject([{field: 'workItems.0.targetFinishDate'}]);
+  },
+);
