@@ -49,6 +49,12 @@ describe('a new reference', () => {
     });
   });
 
+  test('restores the leading zero that a spreadsheet removed from a phone number', async () => {
+    const {importedCase} = await importCase({...REPORTED_ROW, Phone: '7700900123'});
+
+    expect(importedCase.tenantPhone).toBe('07700900123');
+  });
+
   test('takes the address and pin from the register', async () => {
     const {orgId, importFile, getFirstCase} = await createImportClient(server, 'cases');
     const property = {uprn: '77089085', address: 'Weir Court', lat: 53.7, lng: -1.8};

@@ -1,5 +1,8 @@
+import {randomBytes} from 'node:crypto';
+import {zipSync} from 'fflate';
 import {expect, test} from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
+import type {ImportPreview} from '../../src/modules/imports/schemas';
 import {startTestServer} from '../support/server';
 import {createImportClient} from './importClient';
 
@@ -11,6 +14,28 @@ const ROW = '100023336956,"3 Café Row, Elland",53.6871,-1.8391';
 const CLEAN_CSV = `${HEADER}\n${ROW}\n`;
 const SHEET = [HEADER.split(','), [100023336956, '3 Café Row, Elland', 53.6871, -1.8391]];
 const EXPECTED_VALUES = ['3 Café Row, Elland', '100023336956', '53.68710, -1.83910'];
+
+const ZIP_DIRECTORY_ENTRY_SIGNATURE = Buffer.from('504b0102', 'hex');
+const ZIP_UNZIPPED_SIZE_OFFSET = 24;
+
+/** The ZIP only declares `byteCount`. It holds a thousandth of that, which deflate's ratio allows. */
+function buildZipWithUnzippedSize(byteCount: number): Buffer {
+  const bytes = Buffer.from(zipSync({'sheet.xml': randomBytes(byteCount / 1024)}));
+  const entryOffset = bytes.indexOf(ZIP_DIRECTORY_ENTRY_SIGNATURE);
+  bytes.writeUInt32LE(byteCount, entryOffset + ZIP_UNZIPPED_SIZE_OFFSET);
+  return bytes;
+}
+
+function buildWorkbookWithStrayCell(rowNumber: number, columnNumber: number): Promise<Buffer> {
+  const blankRows = Array.from({length: rowNumber - SHEET.length - 1}, () => []);
+  const strayRow = [...Array<null>(columnNumber - 1).fill(null), 'x'];
+  return writeXlsxFile([...SHEET, ...blankRows, strayRow]).toBuffer();
+}
+
+function previewWithContentType(contentType: string, body = Buffer.from(CLEAN_CSV)) {
+  const headers = {'Content-Type': contentType};
+  return lead.send<ImportPreview>('post', '/properties/imports/preview', {body, headers});
+}
 
 test.each<[string, string | Buffer]>([
   ['commas', CLEAN_CSV],
@@ -89,6 +114,12 @@ test.each<[string, string | Buffer, string]>([
   ['an unclosed quote', `${CLEAN_CSV}2,"Mill Lane\n3,Mill Lane`, 'Row 3 has a quotation mark'],
   ['an .xls workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'old .xls workbook'],
   ['a truncated workbook', (await writeXlsxFile(SHEET).toBuffer()).subarray(0, 900), 'damaged'],
+  ['a workbook that unzips to 401 MB', buildZipWithUnzippedSize(401 * 1024 * 1024), 'limit of 400'],
+  [
+    'a workbook with a stray far cell',
+    await buildWorkbookWithStrayCell(1000, 16_384),
+    'column XFD and row 1,000',
+  ],
   ['501 columns', `UPRN${',x'.repeat(500)}\n1`, 'limit of 500 columns'],
   ['250,001 rows', `UPRN\n${'1\n'.repeat(250_001)}`, 'limit of 250,000 rows'],
 ])('refuses %s', async (_description, content, expectedDetail) => {
@@ -110,7 +141,24 @@ test.each([
   'application/vnd.ms-excel',
   'application/x-www-form-urlencoded',
 ])('accepts Content-Type %s', async contentType => {
-  const options = {body: Buffer.from(CLEAN_CSV), headers: {'Content-Type': contentType}};
+  expect((await previewWithContentType(contentType)).status).toBe(200);
+});
 
-  expect((await lead.send('post', '/properties/imports/preview', options)).status).toBe(200);
+test.each<[string, BufferEncoding]>([
+  ['text/csv; charset=windows-1252', 'latin1'],
+  ['text/csv;charset="ISO-8859-1"', 'latin1'],
+  ['text/csv; charset=utf-16le', 'utf16le'],
+])('reads the encoding from Content-Type %s', async (contentType, encoding) => {
+  const {body} = await previewWithContentType(contentType, Buffer.from(CLEAN_CSV, encoding));
+
+  expect(body.dryRun?.sampleRows).toMatchObject([{values: EXPECTED_VALUES}]);
+});
+
+test('refuses an unknown charset', async () => {
+  const {body} = await previewWithContentType('text/csv; charset=ebcdic');
+
+  expect(body).toMatchObject({
+    status: 422,
+    detail: 'The text encoding “ebcdic” is not supported. Save the file as UTF-8.',
+  });
 });

@@ -18,7 +18,7 @@ const PARTY_NAME_LENGTH = 35;
 const PARTY_NAME_COMPONENT_COUNT = 5;
 const LOCATION_NAME_LENGTH = 256;
 
-export interface InterchangeInput {
+interface InterchangeInput {
   seal: VerifiedSeal;
   visitedAt: string;
   organisationName: string;

@@ -5,8 +5,9 @@ import {
   type SurveyRecord,
   type SurveySectionId,
 } from '@dewmark/domain';
+import {splitIntoChunks} from '../../splitIntoChunks';
 import {listItemDetails, type Measurement} from './measurements';
-import {formatSegment, formatTextSegments, splitIntoChunks, splitText} from './segments';
+import {formatSegment, formatTextSegments, splitText} from './segments';
 
 // Limits of the D.01B directory.
 const GROUPS_PER_LINE = 200;

@@ -39,7 +39,7 @@ export interface Measurement {
 }
 
 /** What the message adds to the item of `describeSurvey` that has the same `key`. */
-export interface ItemDetails {
+interface ItemDetails {
   key: string;
   /** Replaces the code of the item's section. */
   code?: string;

@@ -1,3 +1,4 @@
+import {splitIntoChunks} from '../../splitIntoChunks';
 import {convertToUnoc} from './characterSet';
 
 const TEXT_COMPONENT_LENGTH = 512;
@@ -5,12 +6,6 @@ const TEXT_COMPONENTS_PER_SEGMENT = 5;
 
 /** A simple data element, or the components of a composite one. */
 type DataElement = string | string[];
-
-export function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][] {
-  return Array.from({length: Math.ceil(items.length / chunkSize)}, (_, index) =>
-    items.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
-}
 
 /** Lengths apply after substitution, and do not count release characters. */
 export function splitText(text: string, maxLength: number): string[] {

@@ -1,3 +1,4 @@
+import type {Request} from 'express';
 import type {Context} from '../../dependencies';
 import type {UserPrincipal} from '../auth/principal';
 import type {FieldDefinitions} from './reader/columns';
@@ -10,6 +11,7 @@ export interface ImportRequest {
   principal: UserPrincipal;
   query: ImportOptions;
   body: Buffer;
+  request: Request;
 }
 
 /** An accepted record, and what importing it would do. */
@@ -33,10 +35,4 @@ export interface Importer<Field extends string, Item extends PlanItem> {
   saveBatchSize: number;
   /** Returns the rows that a change since `createPlan` has made invalid. */
   saveBatch(request: ImportRequest, items: Item[]): Promise<RejectedRow[]>;
-}
-
-export function* splitIntoBatches<Item>(items: Item[], batchSize: number): Generator<Item[]> {
-  for (let offset = 0; offset < items.length; offset += batchSize) {
-    yield items.slice(offset, offset + batchSize);
-  }
 }

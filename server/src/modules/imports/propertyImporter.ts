@@ -1,16 +1,11 @@
 import {formatPosition, isDeepEqual, type Position} from '@dewmark/domain';
+import {splitIntoChunks} from '../../splitIntoChunks';
 import {selectPropertiesByUprn, upsertProperties} from '../properties/queries';
 import type {Property} from '../properties/schemas';
 import {ADDRESS_FIELDS, readAddress, requireAddress} from './cells/address';
 import {loadGridConverter, POSITION_FIELDS, readPosition} from './cells/position';
 import {readUprn, rejectRoundedUprns, UPRN_FIELD} from './cells/uprn';
-import {
-  type Importer,
-  type ImportPlan,
-  type ImportRequest,
-  type PlanItem,
-  splitIntoBatches,
-} from './importer';
+import type {Importer, ImportPlan, ImportRequest, PlanItem} from './importer';
 import type {Table} from './reader/readTable';
 import {collectRow, parseRows} from './reader/rows';
 
@@ -79,7 +74,7 @@ async function createPlan(
     rejectedRows,
     repeatedCount: parsedRows.length - rows.length,
   };
-  for (const batch of splitIntoBatches(rows, BATCH_SIZE)) {
+  for (const batch of splitIntoChunks(rows, BATCH_SIZE)) {
     const uprns = batch.map(row => row.uprn);
     const propertiesByUprn = await selectPropertiesByUprn(context.database, principal.orgId, uprns);
     for (const row of batch) {

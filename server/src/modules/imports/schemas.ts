@@ -16,9 +16,14 @@ export const importOptionsSchema = z.object({
   sheet: z.string().optional().meta({
     description: 'A sheet of the workbook. The default is the one with the most known headers.',
   }),
-  encoding: z.enum(['utf-8', 'windows-1252']).default('utf-8').meta({
-    description: 'The encoding of a CSV file that has no byte order mark.',
-  }),
+  encoding: z
+    .enum(['utf-8', 'windows-1252'])
+    .optional()
+    .meta({
+      description:
+        'The encoding of a CSV file that has no byte order mark. ' +
+        'The default is the charset of the Content-Type, or else UTF-8.',
+    }),
   dateOrder: dateOrderSchema.optional().meta({
     description:
       'How to read a date such as 01/02/2027. When omitted it is day first, unless the file ' +

@@ -1,13 +1,9 @@
+import {MIMEType} from 'node:util';
 import {getKeys} from '@dewmark/domain';
 import type {BinaryContent} from '../../http/defineRoute';
+import {splitIntoChunks} from '../../splitIntoChunks';
 import {type TableColumn, type TableFormat, writeTable} from '../exports/writeTable';
-import {
-  type Importer,
-  type ImportPlan,
-  type ImportRequest,
-  type PlanItem,
-  splitIntoBatches,
-} from './importer';
+import type {Importer, ImportPlan, ImportRequest, PlanItem} from './importer';
 import {NO_PROGRESS, upsertProgress} from './queries';
 import {type FieldDefinitions, findMappingProblem} from './reader/columns';
 import {parseLeadingRows, type SheetRow} from './reader/parseSheet';
@@ -20,6 +16,14 @@ const SAMPLE_ROW_COUNT = 5;
 
 function sortByRowNumber(rows: RejectedRow[]): RejectedRow[] {
   return rows.toSorted((first, second) => first.rowNumber - second.rowNumber);
+}
+
+function readUploadedTable<Field extends string>(
+  definitions: FieldDefinitions<Field>,
+  {body, query, request}: ImportRequest,
+): Promise<Table<Field>> {
+  const charset = new MIMEType(String(request.get('Content-Type'))).params.get('charset');
+  return readTable(body, definitions, query.encoding ?? charset ?? 'utf-8', query);
 }
 
 function describeColumns({
@@ -65,7 +69,7 @@ export async function previewImport<Field extends string, Item extends PlanItem>
   request: ImportRequest,
 ): Promise<ImportPreview> {
   const {definitions, sampleColumns} = importer;
-  const table = await readTable(request.body, definitions, request.query);
+  const table = await readUploadedTable(definitions, request);
   const mappingProblem = findMappingProblem(table.mapping, definitions);
   return {
     sheetNames: table.sheetNames,
@@ -81,9 +85,9 @@ export async function previewImport<Field extends string, Item extends PlanItem>
 
 async function readMappedTable<Field extends string>(
   definitions: FieldDefinitions<Field>,
-  {body, query}: ImportRequest,
+  request: ImportRequest,
 ): Promise<Table<Field>> {
-  const table = await readTable(body, definitions, query);
+  const table = await readUploadedTable(definitions, request);
   const mappingProblem = findMappingProblem(table.mapping, definitions);
   if (mappingProblem) {
     throw createFileError(mappingProblem);
@@ -103,7 +107,7 @@ export async function runImport<Field extends string, Item extends PlanItem>(
   const failedRows: RejectedRow[] = [];
   const progress = {savedCount: 0, totalCount: changedItems.length};
   try {
-    for (const batch of splitIntoBatches(changedItems, importer.saveBatchSize)) {
+    for (const batch of splitIntoChunks(changedItems, importer.saveBatchSize)) {
       await upsertProgress(context.database, principal, progress);
       failedRows.push(...(await importer.saveBatch(request, batch)));
       progress.savedCount += batch.length;

@@ -22,7 +22,8 @@ export const syncRoutes = [
     path: '/sync/push',
     roles: ALL_ROLES,
     request: {
-      body: z.compile(pushRequestSchema),
+      // A compiled schema has no metadata, and OpenAPI needs its id.
+      body: z.compile(pushRequestSchema).register(z.globalRegistry, {...pushRequestSchema.meta()}),
       maxBodyBytes: LIMITS.pushBytes,
       describeInvalidBody: identifyInvalidItem,
     },

@@ -39,6 +39,8 @@ const BOOLEANS = createVocabulary(
   {yes: ['Y', 'True', '1'], no: ['N', 'False', '0']},
 );
 const CLOSED_STATUS_PATTERN = /^(closed|complete|resolved|cancelled)/i;
+/** A UK number that a spreadsheet stored as a number, which drops its leading zero. */
+const NUMERIC_PHONE_PATTERN = /^[1237]\d{9}$/;
 
 export type Assignee = Pick<User, 'id' | 'username' | 'displayName'>;
 
@@ -69,6 +71,11 @@ function readExternalRef(row: Row<CaseField>): string {
     throw row.createError('externalRef', 'Give each case its own reference');
   }
   return externalRef;
+}
+
+function readTenantPhone(row: Row<CaseField>): string {
+  const phone = collapseWhitespace(row.getValue('tenantPhone'));
+  return NUMERIC_PHONE_PATTERN.test(phone) ? `0${phone}` : phone;
 }
 
 /** A report with no time counts from the start of its day, which gives the earliest deadline. */
@@ -126,7 +133,7 @@ export function parseCaseRow(
       hazardTypes: hazardTypes.length > 0 ? hazardTypes : [...DEFAULT_HAZARD_TYPES],
       reportedProblem: row.getValue('reportedProblem'),
       tenantName: collapseWhitespace(row.getValue('tenantName')),
-      tenantPhone: collapseWhitespace(row.getValue('tenantPhone')),
+      tenantPhone: readTenantPhone(row),
       vulnerabilities: readChoices(row, 'vulnerabilities', VULNERABILITIES),
     },
     assignee: readAssignee(row, users),

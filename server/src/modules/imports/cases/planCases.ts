@@ -7,6 +7,7 @@ import {
   getKeys,
   validateCaseRecord,
 } from '@dewmark/domain';
+import {splitIntoChunks} from '../../../splitIntoChunks';
 import {buildClockInput} from '../../cases/caseChange';
 import {type CaseReader, createCaseReader, loadCases} from '../../cases/loadCases';
 import type {Case} from '../../cases/schemas';
@@ -14,7 +15,7 @@ import {selectClockSettings} from '../../organisations/queries';
 import {selectPropertiesByUprn} from '../../properties/queries';
 import {requireAddress} from '../cells/address';
 import {rejectRoundedUprns} from '../cells/uprn';
-import {type ImportPlan, type ImportRequest, type PlanItem, splitIntoBatches} from '../importer';
+import type {ImportPlan, ImportRequest, PlanItem} from '../importer';
 import {selectCaseIds, selectEnabledUsers} from '../queries';
 import type {Table} from '../reader/readTable';
 import {collectRow, parseRows, RowError, type RowResults} from '../reader/rows';
@@ -108,7 +109,7 @@ export async function planCases(
   const {clockDefaults} = await selectClockSettings(context.database, principal.orgId);
   const plan: ImportPlan<CaseItem> = {items: [], rejectedRows, repeatedCount: 0};
 
-  for (const batch of splitIntoBatches(rows, LOOKUP_BATCH_SIZE)) {
+  for (const batch of splitIntoChunks(rows, LOOKUP_BATCH_SIZE)) {
     const uprns = batch.map(row => row.uprn);
     const propertiesByUprn = await selectPropertiesByUprn(context.database, principal.orgId, uprns);
     const casesByRef = await loadCasesByRef(reader, batch);

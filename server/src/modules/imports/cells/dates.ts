@@ -22,7 +22,7 @@ const TIME_FORMATS = ['H:mm', 'H:mm:ss', 'H:mm:ss.u', 'h:mma', 'h:mm:ssa', 'ha']
 /** UTC stands for wall-clock time here, so that the server's time zone has no effect. */
 const PARSE_OPTIONS = {zone: 'utc', locale: 'en-US'};
 
-const ZONED_INSTANT_PATTERN = /^\d{4}-\d\d-\d\d[T ]\d\d:[\d:.]+(Z|[+-][\d:]+)$/;
+const ZONED_INSTANT_PATTERN = /^20\d\d-\d\d-\d\d[T ]\d\d:[\d:.]+(Z|[+-][\d:]+)$/;
 const TRAILING_TIME_PATTERN = /[\sT](\d{1,2}:[\d:.]+\s?([ap]m)?)$/i;
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/i;
 const ORDINAL_SUFFIX_PATTERN = /(?<=\d)(st|nd|rd|th)\b/i;

@@ -11,7 +11,7 @@ export const POSITION_FIELDS = {
 } satisfies Record<string, FieldDefinition>;
 
 type PositionField = keyof typeof POSITION_FIELDS;
-export type GridConverter = (easting: number, northing: number) => Position;
+type GridConverter = (easting: number, northing: number) => Position;
 
 /** EPSG:27700. Without the `towgs84` datum shift, a position is about 100 m out. */
 const BRITISH_NATIONAL_GRID =

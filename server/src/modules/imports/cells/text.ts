@@ -6,7 +6,7 @@ const LIST_SEPARATOR_PATTERN = /[,;/|+\n]/;
 const CONJUNCTION_PATTERN = /\band\b|&/i;
 
 /** The values that a column accepts. */
-export interface Vocabulary<Key extends string> {
+interface Vocabulary<Key extends string> {
   findKey: (text: string) => Key | undefined;
   advice: string;
 }

@@ -37,7 +37,7 @@ function hasContent({cells}: SheetRow): boolean {
 }
 
 /** Yields to the event loop between chunks, so that a large file does not delay other requests. */
-async function* splitIntoChunks(text: string): AsyncGenerator<Buffer> {
+async function* readChunks(text: string): AsyncGenerator<Buffer> {
   const bytes = Buffer.from(text);
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
     yield bytes.subarray(offset, offset + CHUNK_BYTES);
@@ -60,7 +60,7 @@ export function parseLeadingRows({text, delimiter}: Sheet): SheetRow[] {
 
 /** Yields every row that is not blank. */
 export async function* parseSheet({text, delimiter}: Sheet): AsyncGenerator<SheetRow> {
-  const chunks = Readable.from(splitIntoChunks(text), {highWaterMark: 1});
+  const chunks = Readable.from(readChunks(text), {highWaterMark: 1});
   const records: AsyncIterable<string[]> = chunks.pipe(parse({...PARSER_OPTIONS, delimiter}));
   let rowNumber = 0;
   try {

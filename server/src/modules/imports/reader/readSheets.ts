@@ -1,6 +1,6 @@
 import {once} from 'node:events';
 import {Worker} from 'node:worker_threads';
-import {formatByteCount} from '@dewmark/domain';
+import {formatByteCount, formatNumber} from '@dewmark/domain';
 import {ApiError} from '../../../http/errors';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -17,6 +17,8 @@ export interface Sheet {
   text: string;
   delimiter: string;
 }
+
+type WorkerResult = {sheets: Sheet[]} | {oversizedExtent: {columnName: string; rowNumber: number}};
 
 export function createFileError(detail: string): ApiError {
   return new ApiError('import_refused', {detail});
@@ -39,7 +41,7 @@ async function assertUnzippedSize(bytes: Buffer): Promise<void> {
   }
 }
 
-/** One stray cell in a far column can exhaust the heap, so a worker with a limit does the work. */
+/** A worker does the parsing, so that a large workbook neither stalls nor exhausts the server. */
 async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
   try {
     await assertUnzippedSize(bytes);
@@ -48,8 +50,15 @@ async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
       execArgv: [],
       resourceLimits: {maxOldGenerationSizeMb: WORKER_HEAP_LIMIT_MB},
     });
-    const [sheets] = (await once(worker, 'message')) as [Sheet[]];
-    return sheets;
+    const [result] = (await once(worker, 'message')) as [WorkerResult];
+    if ('oversizedExtent' in result) {
+      const {columnName, rowNumber} = result.oversizedExtent;
+      throw createFileError(
+        `A sheet reaches column ${columnName} and row ${formatNumber(rowNumber)}, which is too ` +
+          'many cells. Delete anything beside or below your table, or save it as CSV.',
+      );
+    }
+    return result.sheets;
   } catch (error) {
     if (error instanceof ApiError) {
       throw error;
@@ -57,6 +66,18 @@ async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
     throw createFileError(
       'This file is damaged, has too many cells or is not an Excel workbook. ' +
         'Copy your rows into a new workbook and save it as .xlsx or CSV.',
+    );
+  }
+}
+
+/** The WHATWG "decode" algorithm, in which a byte order mark overrides `encoding`. */
+async function decodeText(bytes: Buffer, encoding: string): Promise<string> {
+  const {legacyHookDecode} = await import('@exodus/bytes/encoding-lite.js');
+  try {
+    return legacyHookDecode(bytes, encoding);
+  } catch {
+    throw createFileError(
+      `The text encoding “${encoding}” is not supported. Save the file as UTF-8.`,
     );
   }
 }
@@ -73,8 +94,6 @@ export async function readSheets(bytes: Buffer, encoding: string): Promise<Sheet
         'Save it as .xlsx or CSV, without a password.',
     );
   }
-  const {legacyHookDecode} = await import('@exodus/bytes/encoding-lite.js');
-  // The WHATWG "decode" algorithm, in which a byte order mark overrides `encoding`.
-  const text = legacyHookDecode(bytes, encoding);
+  const text = await decodeText(bytes, encoding);
   return DELIMITERS.map(delimiter => ({name: null, text, delimiter}));
 }

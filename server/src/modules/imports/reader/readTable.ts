@@ -58,7 +58,8 @@ function parseMapping<Field extends string>(
 export async function readTable<Field extends string>(
   bytes: Buffer,
   definitions: FieldDefinitions<Field>,
-  {encoding, sheet: sheetName, columns}: ImportOptions,
+  encoding: string,
+  {sheet: sheetName, columns}: ImportOptions,
 ): Promise<Table<Field>> {
   const sheets = await readSheets(bytes, encoding);
   const header = findHeaderRow(
