@@ -100,3 +100,11 @@ test('applies concurrent edits that swap two UPRNs without a deadlock', async ()
   expect(await lead.getCase(first.id)).toMatchObject({uprn: '2', tenantName: 'Amina Begum'});
   expect(await lead.getCase(second.id)).toMatchObject({uprn: '1'});
 });
+
+test('records a pin from a surveyor as set on site', async () => {
+  const {surveyor, caseId} = await createAssignedCase(server);
+
+  const {body} = await surveyor.patch<Case>(`/cases/${caseId}`, {lat: 53.7, lng: -1.9});
+
+  expect(body.pinSource).toBe('onSite');
+});

@@ -40,7 +40,7 @@ export function auditFieldChanges(
 export function auditConflicts(change: CaseChange, caseCopy: Case, changes: FieldChange[]): Case {
   return auditFieldChanges(change, caseCopy, {
     action: 'conflictOverwritten',
-    detail: 'The same details were changed in two places. The later change was kept.',
+    detail: 'The same details were changed in two places.',
     changes,
   });
 }

@@ -22,8 +22,9 @@ import {convertToCaseSummary, createCaseReader, loadCases} from './loadCases';
 import {findCaseByExternalRef, selectCasePage} from './queries';
 import type {Case, CaseListQuery, CasePage, CaseUpdate, NewCase} from './schemas';
 
-function derivePinSource({lat}: {lat?: number | null}): Partial<CaseRecord> {
-  return lat === undefined ? {} : {pinSource: lat === null ? null : 'api'};
+function derivePinSource({role}: Principal, {lat}: {lat?: number | null}): Partial<CaseRecord> {
+  const source = role === 'surveyor' ? 'onSite' : 'api';
+  return lat === undefined ? {} : {pinSource: lat === null ? null : source};
 }
 
 export async function getCase(
@@ -51,7 +52,11 @@ export async function listCases(
 }
 
 function insertCase(context: Context, principal: Principal, newCase: NewCase): Promise<Case> {
-  const record = createCaseRecord({...newCase, ...derivePinSource(newCase), id: randomUUID()});
+  const record = createCaseRecord({
+    ...newCase,
+    ...derivePinSource(principal, newCase),
+    id: randomUUID(),
+  });
   assertNoFieldErrors(validateCaseRecord(record, context.getCurrentTime()));
   return changeCase(context, principal, {
     caseId: record.id,
@@ -109,7 +114,11 @@ export function updateCase(
       if (readOnlyField) {
         throw createFieldError('forbidden', readOnlyField);
       }
-      const record = {...extractCaseRecord(caseCopy), ...update, ...derivePinSource(update)};
+      const record = {
+        ...extractCaseRecord(caseCopy),
+        ...update,
+        ...derivePinSource(principal, update),
+      };
       assertNoFieldErrors(validateCaseRecord(record, change.now));
       return editCaseRecord(change, caseCopy, {record, conflicts: []});
     },
