@@ -72,7 +72,7 @@ async function seedSurveyedCase(seed: Seed): Promise<void> {
 
 async function seedOverdueWorkCase(seed: Seed): Promise<void> {
   const {getWorkingDaysAgo} = seed.calendar;
-  const {addEvent, addInvestigation} = await seedCase(seed, seed.firstSurveyor, {
+  const {addEvent, addSummary, addInvestigation} = await seedCase(seed, seed.firstSurveyor, {
     ...getHome(11, 'Carding House'),
     reportedAt: getWorkingDaysAgo(18, '08:55'),
     reportedProblem: 'Mould in both the bedroom and the bathroom. The fan has stopped.',
@@ -81,7 +81,7 @@ async function seedOverdueWorkCase(seed: Seed): Promise<void> {
     vulnerabilities: ['weakenedImmunity'],
   });
   const survey = await addInvestigation(getWorkingDaysAgo(7, '10:45'), CONDENSATION_FINDINGS);
-  await addEvent(getWorkingDaysAgo(6, '09:30'), {type: 'summarySent', method: 'electronic'});
+  await addSummary(getWorkingDaysAgo(6, '09:30'), 'electronic');
   await addEvent(
     getWorkingDaysAgo(6, '15:10'),
     {type: 'surveyApproved', surveyId: survey.id},
@@ -91,7 +91,7 @@ async function seedOverdueWorkCase(seed: Seed): Promise<void> {
 
 async function seedPreventativeWorkCase(seed: Seed): Promise<void> {
   const {getWorkingDaysAgo} = seed.calendar;
-  const {addEvent, addInvestigation} = await seedCase(seed, seed.firstSurveyor, {
+  const {addEvent, addSummary, addInvestigation} = await seedCase(seed, seed.firstSurveyor, {
     ...getHome(45, 'Dyehouse Fold'),
     hazardTypes: ['damp'],
     reportedAt: getWorkingDaysAgo(18, '11:25'),
@@ -100,7 +100,7 @@ async function seedPreventativeWorkCase(seed: Seed): Promise<void> {
     tenantPhone: '07700 900149',
   });
   const survey = await addInvestigation(getWorkingDaysAgo(12, '14:20'), PENETRATING_DAMP_FINDINGS);
-  await addEvent(getWorkingDaysAgo(12, '14:35'), {type: 'summarySent', method: 'handedOver'});
+  await addSummary(getWorkingDaysAgo(12, '14:35'), 'handedOver');
   const completedAt = getWorkingDaysAgo(9, '12:00');
   for (const [index, {id, kind}] of survey.conclusion.workItems.entries()) {
     await addEvent(completedAt, {
@@ -120,7 +120,7 @@ async function seedPreventativeWorkCase(seed: Seed): Promise<void> {
 
 async function seedNoHazardCase(seed: Seed): Promise<void> {
   const {getWorkingDaysAgo} = seed.calendar;
-  const {addEvent} = await seedCase(seed, seed.firstSurveyor, {
+  const {addEvent, addSummary} = await seedCase(seed, seed.firstSurveyor, {
     ...getHome(70, 'Packhorse Way'),
     hazardTypes: ['damp'],
     reportedAt: getWorkingDaysAgo(9, '15:05'),
@@ -138,7 +138,7 @@ async function seedNoHazardCase(seed: Seed): Promise<void> {
     outcome: 'noHazard',
     findings: 'The stain is dry and comes from a bath leak that was repaired last year.',
   });
-  await addEvent(getWorkingDaysAgo(2, '09:15'), {type: 'summarySent', method: 'firstClassPost'});
+  await addSummary(getWorkingDaysAgo(2, '09:15'), 'firstClassPost');
 }
 
 /** Seeds the first surveyor's open cases that have events or surveys. */

@@ -15,7 +15,7 @@ import {
   type WorkKind,
 } from '@dewmark/domain';
 import {computeSha256} from '../../src/crypto/hash';
-import type {SceneName} from './drawPhotos';
+import {buildMarkup, type SceneName} from './drawPhotos';
 import type {RoomFindings, SurveyFindings} from './surveyFindings';
 
 const VISIT_HOURS = 1;
@@ -28,7 +28,7 @@ function buildPhoto(
   caseRecord: CaseRecord,
   bytes: Buffer,
   takenAt: string,
-  caption: string,
+  {scene, observation}: RoomFindings,
 ): Photo {
   const {lat, lng} = caseRecord;
   const nowMs = Date.parse(takenAt);
@@ -43,8 +43,8 @@ function buildPhoto(
     contentType: 'image/jpeg',
     byteCount: bytes.length,
     takenAt,
-    caption,
-    markup: [],
+    caption: `Mould on the ${observation.location.toLowerCase()}`,
+    markup: buildMarkup(scene),
   };
 }
 
@@ -90,12 +90,7 @@ export function buildSurvey(
   const roomVisits = findings.rooms.map((room, index) => {
     const bytes = images[room.scene];
     const takenAt = addHours(startedAt, (VISIT_HOURS * (index + 1)) / (findings.rooms.length + 1));
-    const photo = buildPhoto(
-      caseRecord,
-      bytes,
-      takenAt,
-      `Mould on the ${room.observation.location.toLowerCase()}`,
-    );
+    const photo = buildPhoto(caseRecord, bytes, takenAt, room);
     return {...buildRoomRecords(room, photo.id), photo, bytes};
   });
   const layers = findings.wallLayers.map((layer, order) => ({

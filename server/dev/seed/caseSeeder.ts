@@ -1,10 +1,12 @@
 import {randomUUID} from 'node:crypto';
-import type {SurveyRecord} from '@dewmark/domain';
+import type {SummaryMethod, SurveyRecord} from '@dewmark/domain';
 import type {z} from 'zod';
 import type {Context} from '../../src/dependencies';
 import type {UserPrincipal} from '../../src/modules/auth/principal';
 import {newCaseSchema} from '../../src/modules/cases/schemas';
 import {createCase} from '../../src/modules/cases/service';
+import {composeLetter} from '../../src/modules/documents/letters/composeLetter';
+import {loadLetterInput} from '../../src/modules/documents/service';
 import {type NewCaseEvent, newCaseEventSchema} from '../../src/modules/events/schemas';
 import {recordEvent} from '../../src/modules/events/service';
 import {storePhoto} from '../../src/modules/photos/service';
@@ -44,6 +46,12 @@ export async function seedCase(seed: Seed, assignee: UserPrincipal | null, field
   async function addEvent(occurredAt: string, payload: Partial<NewCaseEvent>, author = principal) {
     const event = newCaseEventSchema.parse({...payload, occurredAt});
     await recordEvent(getContextAt(occurredAt), author, caseId, event);
+  }
+
+  async function addSummary(sentAt: string, method: SummaryMethod) {
+    const input = await loadLetterInput(getContextAt(sentAt), principal, caseId);
+    const issuedText = composeLetter('summary', input, {});
+    await addEvent(sentAt, {type: 'summarySent', method, issuedText});
   }
 
   async function sealSurvey(sealedAt: string, record: SurveyRecord) {
@@ -93,5 +101,5 @@ export async function seedCase(seed: Seed, assignee: UserPrincipal | null, field
     return survey;
   }
 
-  return {addEvent, sealSurvey, addSurvey, addInvestigation};
+  return {addEvent, addSummary, sealSurvey, addSurvey, addInvestigation};
 }

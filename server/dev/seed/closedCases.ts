@@ -65,7 +65,7 @@ async function seedClosedCase(seed: Seed, index: number): Promise<void> {
   const getInstant = (dayOffset: number, time: string) =>
     seed.calendar.getWorkingDaysAgo(investigatedDaysAgo - dayOffset, time);
 
-  const {addEvent, addInvestigation} = await seedCase(seed, seed.secondSurveyor, {
+  const {addEvent, addSummary, addInvestigation} = await seedCase(seed, seed.secondSurveyor, {
     ...report,
     ...getHome(1 + ((index * 7) % 23), getCyclicItem(STREET_NAMES, index)),
     reportedAt: getInstant(-getCyclicItem(INVESTIGATION_DURATIONS, index), '10:10'),
@@ -77,7 +77,7 @@ async function seedClosedCase(seed: Seed, index: number): Promise<void> {
   const workDays = getCyclicItem(SAFETY_WORK_DURATIONS, index);
   if (findings) {
     await addInvestigation(getInstant(0, '11:30'), findings);
-    await addEvent(getInstant(1, '09:40'), {type: 'summarySent', method: 'firstClassPost'});
+    await addSummary(getInstant(1, '09:40'), 'firstClassPost');
     await addEvent(getInstant(workDays, '13:00'), {type: 'safetyWorkCompleted'});
     await addEvent(getInstant(workDays, '15:30'), {type: 'preventativeWorkCompleted'});
   } else {
@@ -86,7 +86,7 @@ async function seedClosedCase(seed: Seed, index: number): Promise<void> {
       outcome: 'noHazard',
       findings: 'Nothing was found that puts the household at risk.',
     });
-    await addEvent(getInstant(1, '09:40'), {type: 'summarySent', method: 'electronic'});
+    await addSummary(getInstant(1, '09:40'), 'electronic');
   }
   const reason = findings ? 'Work checked and the tenant is satisfied.' : 'No work was needed.';
   await addEvent(getInstant(workDays, '16:30'), {type: 'caseClosed', reason}, seed.lead);

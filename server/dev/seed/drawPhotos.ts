@@ -1,3 +1,4 @@
+import type {MarkupShape} from '@dewmark/domain';
 import sharp from 'sharp';
 
 const WIDTH_PX = 1024;
@@ -107,4 +108,16 @@ export async function drawPhotos(): Promise<Record<SceneName, Buffer>> {
     drawScene(SCENES.skirting),
   ]);
   return {ceilingCorner, windowWall, skirting};
+}
+
+/** Returns an ellipse around the first patch of the scene. */
+export function buildMarkup(sceneName: SceneName): MarkupShape[] {
+  return SCENES[sceneName].patches.slice(0, 1).map(([x, y, spreadX, spreadY]) => ({
+    id: 'mould',
+    type: 'ellipse',
+    x1: (x - 2 * spreadX) / WIDTH_PX,
+    y1: (y - 2 * spreadY) / HEIGHT_PX,
+    x2: (x + 2 * spreadX) / WIDTH_PX,
+    y2: (y + 2 * spreadY) / HEIGHT_PX,
+  }));
 }

@@ -2,7 +2,9 @@ import {randomUUID} from 'node:crypto';
 import accounts from '../../../dev/accounts.json';
 import type {Context} from '../../src/dependencies';
 import {createUserPrincipal} from '../../src/modules/auth/principal';
+import {updateOrganisation} from '../../src/modules/organisations/queries';
 import {createOrganisation} from '../../src/modules/organisations/service';
+import {startChainChecks} from '../../src/modules/overview/chainChecks';
 import {upsertProperties} from '../../src/modules/properties/queries';
 import {type NewUser, newUserSchema} from '../../src/modules/users/schemas';
 import {createUser} from '../../src/modules/users/service';
@@ -15,7 +17,6 @@ import {PROPERTY_REGISTER} from './register';
 import {seedReportedCases} from './reportedCases';
 
 const ORGANISATION_DETAILS = {
-  orgCode: accounts.orgCode,
   contact: {
     address: 'Corn Mill House, 1 Bridge Street, Millbeck, MB1 1AA',
     phone: '01632 960400',
@@ -58,13 +59,11 @@ export async function seedDatabase(context: Context): Promise<void> {
     firstSurveyor: await addUser(getAccount('Priya Nair', 'surveyor')),
     secondSurveyor: await addUser(getAccount('Tom Greenwood', 'surveyor', 1)),
   };
+  await updateOrganisation(database, orgId, ORGANISATION_DETAILS);
   await upsertProperties(database, orgId, PROPERTY_REGISTER);
   await seedClosedCases(seed);
   await seedActiveCases(seed);
   await seedReportedCases(seed);
-  await database
-    .updateTable('organisations')
-    .set(ORGANISATION_DETAILS)
-    .where('id', '=', orgId)
-    .execute();
+  await updateOrganisation(database, orgId, {orgCode: accounts.orgCode});
+  await startChainChecks(context);
 }

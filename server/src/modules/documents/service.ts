@@ -1,3 +1,4 @@
+import type {LetterInput} from '@dewmark/domain';
 import type {Context} from '../../dependencies';
 import type {BinaryContent} from '../../http/defineRoute';
 import {ApiError} from '../../http/errors';
@@ -50,15 +51,14 @@ export async function getSurveyReport(
   };
 }
 
-export async function getLetter(
+export async function loadLetterInput(
   context: Context,
   principal: Principal,
   caseId: string,
-  {type, isLargePrint, ...query}: LetterQuery & {type: LetterType},
-): Promise<BinaryContent> {
+): Promise<LetterInput> {
   const caseRecord = await getCase(context, principal, caseId);
   const organisation = await selectOrganisation(context.database, principal.orgId);
-  const input = {
+  return {
     caseRecord,
     organisation,
     events: caseRecord.events,
@@ -66,13 +66,22 @@ export async function getLetter(
     bankHolidays: organisation.bankHolidays,
     now: context.getCurrentTime(),
   };
+}
+
+export async function getLetter(
+  context: Context,
+  principal: Principal,
+  caseId: string,
+  {type, isLargePrint, ...query}: LetterQuery & {type: LetterType},
+): Promise<BinaryContent> {
+  const input = await loadLetterInput(context, principal, caseId);
   const text = composeLetter(type, input, query);
   const {renderLetter} = await import('./letters/renderLetter');
   const suffix = isLargePrint ? '-large-print' : '';
   return {
     contentType: 'application/pdf',
-    fileName: `${LETTER_FILE_NAMES[type]}-${caseRecord.uprn}${suffix}.pdf`,
-    bytes: renderLetter(text, {author: organisation.name, isLargePrint}),
+    fileName: `${LETTER_FILE_NAMES[type]}-${input.caseRecord.uprn}${suffix}.pdf`,
+    bytes: renderLetter(text, {author: input.organisation.name, isLargePrint}),
   };
 }
 

@@ -7,7 +7,7 @@ import {wrapText} from './wrapText';
 /** Inter's capital letters, as a fraction of the font size. */
 const CAP_HEIGHT = 0.73;
 const RULE_THICKNESS = 0.6;
-export const BADGE_PADDING = 6;
+const BADGE_PADDING = 6;
 
 /**
  * Inter's substitutions would print "->" as an arrow and "2x3" as "2×3". Mark positioning is slow,
