@@ -10,7 +10,12 @@ export default defineConfig({
     projects: [
       {
         extends: true,
-        test: {name: 'api', include: ['test/**/*.test.ts'], exclude: ['test/system/**']},
+        test: {
+          name: 'api',
+          include: ['test/**/*.test.ts'],
+          exclude: ['test/system/**'],
+          globalSetup: 'test/support/createTemplateDatabase.ts',
+        },
       },
       {
         extends: true,

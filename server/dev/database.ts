@@ -47,12 +47,15 @@ export function dropDatabase(databaseUrl: URL): Promise<void> {
   return executeStatement(replaceDatabaseName(databaseUrl, 'postgres'), statement);
 }
 
-export async function createDatabaseIfMissing(databaseUrl: URL): Promise<void> {
+export async function createDatabaseIfMissing(
+  databaseUrl: URL,
+  templateName = 'template1',
+): Promise<void> {
   try {
     await executeStatement(databaseUrl, 'SELECT 1');
   } catch (error) {
     if (error instanceof DatabaseError && error.code === UNKNOWN_DATABASE) {
-      const statement = `CREATE DATABASE ${quoteDatabaseName(databaseUrl)}`;
+      const statement = `CREATE DATABASE ${quoteDatabaseName(databaseUrl)} TEMPLATE ${escapeIdentifier(templateName)}`;
       return executeStatement(replaceDatabaseName(databaseUrl, 'postgres'), statement);
     }
     const {username, host, pathname} = databaseUrl;

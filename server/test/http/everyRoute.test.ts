@@ -13,6 +13,8 @@ const otherOrganisation = await createTestOrganisation(server);
 const otherApiKey = await createApiKeyClient(server, otherOrganisation.admin);
 const revokedApiKey = await createApiKeyClient(server, otherOrganisation.admin);
 await otherOrganisation.admin.send('delete', `/api-keys/${revokedApiKey.id}`);
+/** Shared by the GET operations, which change nothing. */
+const readOnlyTenant = await createTenant(server);
 const protectedOperations = OPERATIONS.filter(({roles}) => roles.length > 0);
 
 function isResourceOperation({operationId, path}: Operation): boolean {
@@ -71,7 +73,7 @@ describe.each([
   test.each(operations.filter(isResourceOperation))(
     '$operationId answers 404 to a request that succeeds for the owner',
     async operation => {
-      const tenant = await createTenant(server);
+      const tenant = operation.method === 'get' ? readOnlyTenant : await createTenant(server);
 
       const response = await sendFixtureRequest(otherClient, operation, tenant);
       const ownerResponse = await sendFixtureRequest(tenant[caller], operation, tenant);
@@ -87,7 +89,7 @@ describe.each([
   test.each(
     operations.filter(operation => operation.method === 'get' && !isResourceOperation(operation)),
   )('$operationId reveals nothing of the owner', async ({path}) => {
-    const {orgId, pathValues} = await createTenant(server);
+    const {orgId, pathValues} = readOnlyTenant;
 
     const {status, bytes} = await otherClient.get(path);
 

@@ -1,6 +1,7 @@
 import {writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {expect, test} from 'vitest';
+import {createLogger} from '../../src/logger';
 import {CHAIN_BATCH_SIZE, startChainChecks} from '../../src/modules/overview/chainChecks';
 import type {Overview} from '../../src/modules/overview/schemas';
 import {buildFinalisedSurvey} from '../support/builders';
@@ -9,7 +10,7 @@ import {createAssignedCase, createTestOrganisation} from '../support/organisatio
 import {NOW, startTestServer} from '../support/server';
 import {deleteSeal} from '../support/tampering';
 
-const server = await startTestServer();
+const server = await startTestServer({logger: createLogger('error')});
 
 async function createChain(lead: Client, uprn: string) {
   const {id} = await lead.createCase({uprn});

@@ -4,7 +4,7 @@ import type {Case} from '../../src/modules/cases/schemas';
 import type {PullResult, PushRequest, PushResult} from '../../src/modules/sync/schemas';
 import {buildNewCase, buildSealItem, PHOTO_BYTES} from './builders';
 
-export interface ApiResponse<Body> {
+interface ApiResponse<Body> {
   status: number;
   headers: Headers;
   /** The parsed JSON: `Body` on success, a problem otherwise. */

@@ -1,14 +1,16 @@
 import {randomUUID} from 'node:crypto';
 import type {Role} from '@dewmark/domain';
-import {findAccount} from '../../src/modules/auth/queries';
+import {hashPassword} from '../../src/modules/auth/passwords';
 import {startSession} from '../../src/modules/auth/sessions';
-import {createOrganisation} from '../../src/modules/organisations/service';
+import {saveNewOrganisation} from '../../src/modules/organisations/service';
 import {insertUser} from '../../src/modules/users/queries';
 import type {User} from '../../src/modules/users/schemas';
 import {type Client, createClient} from './client';
 import type {TestServer} from './server';
 
 export const PASSWORD = 'correct-horse-battery';
+/** Shared by every test user, because Argon2id is slow by design. */
+const PASSWORD_HASH = await hashPassword(PASSWORD);
 
 /** A user with an API client that is signed in, whatever the server's clock is set to. */
 export type TestUser = User & Client;
@@ -28,26 +30,27 @@ function createTestUser(server: TestServer, user: User): TestUser {
   return {...user, ...createClient(server, getAccessToken)};
 }
 
-/** Creates an organisation with four users, who share one password hash to save time. */
+/** Creates an organisation with four users. */
 export async function createTestOrganisation(server: TestServer) {
   const {context} = server;
-  const {id: orgId, orgCode} = await createOrganisation(context, {
-    name: 'Test Homes',
-    orgCode: randomUUID(),
-    admin: {displayName: 'Alex Morgan', username: 'admin', password: PASSWORD},
-    signupCode: context.signupCode ?? undefined,
-  });
-  const {passwordHash, ...admin} = (await findAccount(context.database, orgCode, 'admin'))!;
+  const [orgId, orgCode] = [randomUUID(), randomUUID()];
+
+  function buildRow(username: string, displayName: string, role: Role) {
+    return {orgId, id: randomUUID(), username, displayName, role, passwordHash: PASSWORD_HASH};
+  }
 
   async function addUser(username: string, displayName: string, role: Role): Promise<TestUser> {
-    const row = {orgId, id: randomUUID(), username, displayName, role, passwordHash};
-    return createTestUser(server, (await insertUser(context.database, row))!);
+    const user = await insertUser(context.database, buildRow(username, displayName, role));
+    return createTestUser(server, user!);
   }
+
+  const adminRow = buildRow('admin', 'Alex Morgan', 'admin');
+  await saveNewOrganisation(context, {name: 'Test Homes', orgCode}, adminRow);
 
   return {
     orgId,
     orgCode,
-    admin: createTestUser(server, admin),
+    admin: createTestUser(server, {...adminRow, disabled: false}),
     lead: await addUser('lead', 'Lee Carter', 'lead'),
     surveyor: await addUser('surveyor', 'Sam Patel', 'surveyor'),
     secondSurveyor: await addUser('surveyor2', 'Robin Clarke', 'surveyor'),

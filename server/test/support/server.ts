@@ -6,7 +6,7 @@ import type {AddressInfo} from 'node:net';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {runOnce} from 'graphile-worker';
-import {afterAll, afterEach} from 'vitest';
+import {afterAll, afterEach, inject} from 'vitest';
 import {
   createDatabaseIfMissing,
   dropDatabase,
@@ -43,7 +43,7 @@ export async function startTestServer(overrides: Partial<Dependencies> = {}): Pr
     getDatabaseUrl(),
     `dewmark_test_${randomBytes(8).toString('hex')}`,
   );
-  await createDatabaseIfMissing(databaseUrl);
+  await createDatabaseIfMissing(databaseUrl, inject('templateDatabaseName'));
   const photoDirectory = await mkdtemp(path.join(tmpdir(), 'dewmark-photos-'));
 
   let currentTime = NOW;

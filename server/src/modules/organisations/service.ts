@@ -6,7 +6,7 @@ import {createFieldError} from '../../http/errors';
 import {runAdminChange} from '../adminLog/service';
 import {createUserPrincipal} from '../auth/principal';
 import {insertUser} from '../users/queries';
-import {buildUserRow} from '../users/service';
+import {buildUserRow, type UserRow} from '../users/service';
 import {
   insertOrganisation,
   selectOrganisation,
@@ -20,16 +20,12 @@ export async function getOrganisation(context: Context, orgId: string): Promise<
   return {...organisation, signingKeys: context.signer.publicKeys};
 }
 
-export async function createOrganisation(
+export async function saveNewOrganisation(
   context: Context,
-  {name, orgCode, admin, signupCode = ''}: NewOrganisation,
+  {name, orgCode}: Pick<Organisation, 'name' | 'orgCode'>,
+  adminRow: UserRow,
 ): Promise<Organisation> {
-  if (context.signupCode !== null && !isSameSecret(signupCode, context.signupCode)) {
-    throw createFieldError('invalid_signup_code', 'signupCode');
-  }
-  const orgId = randomUUID();
-  const adminRow = await buildUserRow(orgId, {...admin, role: 'admin'});
-
+  const {orgId} = adminRow;
   await context.database.transaction().execute(async transaction => {
     const isInserted = await insertOrganisation(transaction, {
       id: orgId,
@@ -51,6 +47,17 @@ export async function createOrganisation(
     ({addLogEntry}) => addLogEntry('Created the organisation'),
   );
   return getOrganisation(context, orgId);
+}
+
+export async function createOrganisation(
+  context: Context,
+  {name, orgCode, admin, signupCode = ''}: NewOrganisation,
+): Promise<Organisation> {
+  if (context.signupCode !== null && !isSameSecret(signupCode, context.signupCode)) {
+    throw createFieldError('invalid_signup_code', 'signupCode');
+  }
+  const adminRow = await buildUserRow(randomUUID(), {...admin, role: 'admin'});
+  return saveNewOrganisation(context, {name, orgCode}, adminRow);
 }
 
 export function getSetupProgress(context: Context, orgId: string): Promise<SetupProgress> {

@@ -60,7 +60,12 @@ export async function listUserAccounts(
   return buildPage(accounts, query.limit, ({displayName, id}) => ({displayName, id}));
 }
 
-export async function buildUserRow(orgId: string, {password, ...profile}: NewUser) {
+export type UserRow = Omit<User, 'disabled'> & {passwordHash: string; ssoEmail?: string};
+
+export async function buildUserRow(
+  orgId: string,
+  {password, ...profile}: NewUser,
+): Promise<UserRow> {
   return {...profile, orgId, id: randomUUID(), passwordHash: await hashPassword(password)};
 }
 

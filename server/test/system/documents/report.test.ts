@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import {describe, expect, test} from 'vitest';
 import {createDocumentCase, replaceSealHash} from '../../documents/fixtures';
 import {buildFinalisedCorrection, buildPhoto, renameRooms} from '../../support/builders';
+import {createOrientedJpeg, EXIF_ORIENTATIONS} from '../../support/orientedPhotos';
 import {startTestServer} from '../../support/server';
 import {extractText, locateColor} from './poppler';
 import {SPACED_TEXTS, UNSPACED_TEXT} from './sampleTexts';
@@ -86,34 +87,9 @@ describe('photos', () => {
   const RED = [255, 0, 0];
   const BLUE = [0, 0, 255];
   const MARKUP_YELLOW = [254, 200, 75];
-  const QUADRANTS = {
-    topLeft: 'x="0" y="0"',
-    topRight: 'x="50%" y="0"',
-    bottomLeft: 'x="0" y="50%"',
-    bottomRight: 'x="50%" y="50%"',
-  };
-  type Quadrant = keyof typeof QUADRANTS;
 
-  function createJpeg(orientation: number, red: Quadrant, blue: Quadrant): Promise<Buffer> {
-    const svg = `<svg width="400" height="300">
-      <rect ${QUADRANTS[red]} width="50%" height="50%" fill="red"/>
-      <rect ${QUADRANTS[blue]} width="50%" height="50%" fill="blue"/>
-    </svg>`;
-    return sharp(Buffer.from(svg)).withMetadata({orientation}).jpeg().toBuffer();
-  }
-
-  // Each row gives the stored quadrants that are the top left and top right of the upright photo.
-  test.each<[number, Quadrant, Quadrant]>([
-    [1, 'topLeft', 'topRight'],
-    [2, 'topRight', 'topLeft'],
-    [3, 'bottomRight', 'bottomLeft'],
-    [4, 'bottomLeft', 'bottomRight'],
-    [5, 'topLeft', 'bottomLeft'],
-    [6, 'bottomLeft', 'topLeft'],
-    [7, 'bottomRight', 'topRight'],
-    [8, 'topRight', 'bottomRight'],
-  ])('prints EXIF orientation %i upright', async (orientation, redQuadrant, blueQuadrant) => {
-    const jpeg = await createJpeg(orientation, redQuadrant, blueQuadrant);
+  test.each(EXIF_ORIENTATIONS)('prints EXIF orientation %i upright', async orientation => {
+    const jpeg = await createOrientedJpeg(orientation);
 
     const pdf = await downloadReport({photos: [buildPhoto(jpeg)]}, jpeg);
 
@@ -125,7 +101,7 @@ describe('photos', () => {
   });
 
   test('draws markup over the same part of a rotated photo', async () => {
-    const jpeg = await createJpeg(6, 'bottomLeft', 'topLeft');
+    const jpeg = await createOrientedJpeg(6);
     const ellipse: MarkupShape = {id: 'a', type: 'ellipse', x1: 0.1, y1: 0.1, x2: 0.4, y2: 0.4};
 
     const pdf = await downloadReport({photos: [buildPhoto(jpeg, {markup: [ellipse]})]}, jpeg);
