@@ -72,3 +72,24 @@ test('accepts the changed password after signing out', async ({page, webConsole,
 
   await expect(page.getByRole('navigation', {name: 'Main'})).toBeVisible();
 });
+
+test('keeps a form’s values when the session ends', async ({
+  page,
+  context,
+  webConsole,
+  organisation,
+}) => {
+  await webConsole.signIn(organisation.admin, '/users');
+  await webConsole.clickButton('New user');
+  await page.getByLabel('Full name').fill('Łucja Wójcik');
+  await page.getByLabel('Username', {exact: true}).fill('lucja');
+  await context.clearCookies();
+
+  await webConsole.clickButton('Create user');
+  const dialog = page.getByRole('dialog', {name: 'Sign in again'});
+  await dialog.getByLabel('Password').fill(organisation.admin.password);
+  await webConsole.clickButton('Sign in');
+  await webConsole.clickButton('Create user');
+
+  await expect(page.getByRole('dialog', {name: 'User created'})).toContainText('Łucja Wójcik');
+});

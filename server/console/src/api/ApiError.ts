@@ -2,6 +2,7 @@ import type {components} from './schema';
 
 type Problem = components['schemas']['Problem'];
 
+const SESSION_ENDED_MESSAGE = 'This was not done, because your sign-in had ended. Try again.';
 const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Reload the page and try again.';
 
 /** A failed request. It implements `Problem`, the error type that the generated types declare. */
@@ -28,5 +29,8 @@ export function hasErrorCode(error: unknown, ...codes: Problem['code'][]): boole
 
 /** Returns a sentence that can be shown to the user. */
 export function getErrorMessage(error: unknown): string {
+  if (hasErrorCode(error, 'invalid_token')) {
+    return SESSION_ENDED_MESSAGE;
+  }
   return error instanceof ApiError ? error.detail : UNEXPECTED_ERROR_MESSAGE;
 }

@@ -4,6 +4,7 @@ export * from './actions/useDownload';
 export * from './data/Avatar';
 export * from './data/Badge';
 export * from './data/Caption';
+export * from './data/ChangeList';
 export * from './data/DescriptionList';
 export * from './data/Pagination';
 export * from './data/ProgressBar';

@@ -48,6 +48,15 @@ test('account', async ({page, webConsole, captureState}) => {
   await captureState('change-password', 'Current password');
 });
 
+test('ended session', async ({page, context, webConsole, captureState}) => {
+  await webConsole.signIn(getSeededAccount('lead'), '/properties');
+  await webConsole.clickButton('Mark as seen');
+  await page.getByRole('table').waitFor();
+  await context.clearCookies();
+  await webConsole.clickButton('No map pin');
+  await captureState('session-ended', 'Sign in again');
+});
+
 test('user list', async ({page, webConsole, organisation, api, captureState}) => {
   const {admin, surveyor, secondSurveyor} = organisation;
   const query = {queuedRecordCount: 1, queuedPhotoCount: 12};

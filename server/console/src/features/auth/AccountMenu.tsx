@@ -2,7 +2,7 @@ import {ROLE_LABELS} from '@dewmark/domain';
 import {useState} from 'react';
 import {IoKeyOutline, IoLogOutOutline} from 'react-icons/io5';
 import {useHref} from 'react-router';
-import {getErrorMessage, httpClient} from '@/api';
+import {getErrorMessage, httpClient, isSignedOutError} from '@/api';
 import {useSession} from '@/session';
 import {Avatar, Caption, Menu, useToast} from '@/ui';
 import styles from './AccountMenu.module.css';
@@ -17,11 +17,14 @@ export function AccountMenu() {
   async function signOut() {
     try {
       await httpClient.DELETE('/auth/session');
-      // Loading a new document leaves none of this user's data in memory.
-      window.location.replace(signInHref);
     } catch (error) {
-      showToast(`You are still signed in. ${getErrorMessage(error)}`, 'danger');
+      if (!isSignedOutError(error)) {
+        showToast(`You are still signed in. ${getErrorMessage(error)}`, 'danger');
+        return;
+      }
     }
+    // Loading a new document leaves none of this user's data in memory.
+    window.location.replace(signInHref);
   }
 
   return (

@@ -1,7 +1,9 @@
 import {useQuery} from '@tanstack/react-query';
+import {useState} from 'react';
 import {Navigate, Outlet, useLocation} from 'react-router';
 import {SessionContext} from '@/session';
 import {QueryResult} from '@/ui';
+import {SessionEndedDialog} from './SessionEndedDialog';
 import {SESSION_QUERY} from './sessionQuery';
 
 export interface SignInLocationState {
@@ -12,19 +14,25 @@ export interface SignInLocationState {
 export function RequireSession() {
   const {pathname, search} = useLocation();
   const query = useQuery(SESSION_QUERY);
-  const state: SignInLocationState = {returnPath: pathname + search};
+  // Outlives the sign-in, so that an open form keeps its values. It never changes to another user.
+  const [session, setSession] = useState(query.data);
+  const isSameUser = query.data?.user.id === session?.user.id;
+  if (query.data && query.data !== session && (isSameUser || !session)) {
+    setSession(query.data);
+  }
 
+  if (!session) {
+    const state: SignInLocationState = {returnPath: pathname + search};
+    return (
+      <QueryResult query={query}>
+        {() => <Navigate to="/sign-in" state={state} replace />}
+      </QueryResult>
+    );
+  }
   return (
-    <QueryResult query={query}>
-      {session =>
-        session ? (
-          <SessionContext value={session}>
-            <Outlet />
-          </SessionContext>
-        ) : (
-          <Navigate to="/sign-in" state={state} replace />
-        )
-      }
-    </QueryResult>
+    <SessionContext value={session}>
+      <Outlet />
+      {!isSameUser && <SessionEndedDialog />}
+    </SessionContext>
   );
 }

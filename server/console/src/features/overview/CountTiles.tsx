@@ -5,17 +5,22 @@ import type {Schemas} from '@/api';
 import {Caption, IconTile} from '@/ui';
 import styles from './Overview.module.css';
 
-const TILES = [
-  {view: 'emergency', label: 'Emergency', icon: IoFlash, tone: 'danger'},
-  {view: 'overdue', label: 'Overdue', icon: IoAlertCircle, tone: 'danger'},
-  {view: 'dueSoon', label: 'Due within 2 working days', icon: IoTime, tone: 'warning'},
-  {view: 'unassigned', label: 'Unassigned', icon: IoPersonAdd, tone: 'neutral'},
-] as const;
+type CaseCounts = Schemas['Overview']['caseCounts'];
 
-export function CountTiles({counts}: {counts: Schemas['Overview']['caseCounts']}) {
+function listTiles(counts: CaseCounts) {
+  const emergencyLabel = counts.emergency === 1 ? 'Emergency' : 'Emergencies';
+  return [
+    {view: 'emergency', label: emergencyLabel, icon: IoFlash, tone: 'danger'},
+    {view: 'overdue', label: 'Overdue', icon: IoAlertCircle, tone: 'danger'},
+    {view: 'dueSoon', label: 'Due within 2 working days', icon: IoTime, tone: 'warning'},
+    {view: 'unassigned', label: 'Unassigned', icon: IoPersonAdd, tone: 'neutral'},
+  ] as const;
+}
+
+export function CountTiles({counts}: {counts: CaseCounts}) {
   return (
     <div className={styles.tiles}>
-      {TILES.map(({view, label, icon, tone}) => (
+      {listTiles(counts).map(({view, label, icon, tone}) => (
         <Link key={view} className={styles.tile} to={`/cases?view=${view}`}>
           <IconTile icon={icon} tone={counts[view] > 0 ? tone : 'neutral'} />
           <span className={styles.tileText}>

@@ -1,32 +1,27 @@
-import {type FieldChange, formatDateTime} from '@dewmark/domain';
+import {formatDateTime} from '@dewmark/domain';
 import {keepPreviousData} from '@tanstack/react-query';
-import {IoArrowForward} from 'react-icons/io5';
 import {api, type Schemas} from '@/api';
-import {Card, type Column, Pagination, QueryResult, Table, useCursorPagination} from '@/ui';
-import styles from './Settings.module.css';
+import {
+  Card,
+  ChangeList,
+  type Column,
+  Pagination,
+  QueryResult,
+  Stack,
+  Table,
+  useCursorPagination,
+} from '@/ui';
 
 const PAGE_SIZE = 25;
-
-function ChangeLine({label, before, after}: FieldChange) {
-  return (
-    <p className={styles.change}>
-      {label}: {before !== null && <del>{before}</del>}{' '}
-      {before !== null && after !== null && <IoArrowForward />}{' '}
-      {after !== null && <ins>{after}</ins>}
-    </p>
-  );
-}
 
 const COLUMNS: Column<Schemas['AdminLogEntry']>[] = [
   {
     header: 'Change',
     renderCell: ({detail, changes}) => (
-      <>
+      <Stack gap="xs">
         <strong>{detail}</strong>
-        {changes.map((change, index) => (
-          <ChangeLine key={index} {...change} />
-        ))}
-      </>
+        {changes.length > 0 && <ChangeList changes={changes} />}
+      </Stack>
     ),
   },
   {header: 'By', renderCell: ({actor}) => actor.displayName},

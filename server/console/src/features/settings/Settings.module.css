@@ -17,19 +17,3 @@
   border-top: 1px solid var(--color-border);
   font-size: 0.875rem;
 }
-
-.change {
-  margin-top: 2px;
-  color: var(--color-secondary-text);
-  font: var(--font-caption);
-  overflow-wrap: anywhere;
-}
-
-.change svg {
-  vertical-align: -2px;
-}
-
-.change ins {
-  color: var(--color-text);
-  text-decoration: none;
-}

@@ -1,4 +1,3 @@
-export {ChangeList} from './ChangeList';
 export {PhotoGrid} from './PhotoGrid';
 export {SurveyReport} from './SurveyReport';
 export {VerificationCard} from './VerificationCard';

@@ -11,7 +11,7 @@ interface Appearance {
   icon?: IconType;
 }
 
-export interface ButtonProps extends Appearance, ComponentProps<'button'> {
+interface ButtonProps extends Appearance, ComponentProps<'button'> {
   isLoading?: boolean;
 }
 

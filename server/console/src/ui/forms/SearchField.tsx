@@ -1,3 +1,4 @@
+import {LIMITS} from '@dewmark/domain';
 import {useState} from 'react';
 import {IoSearchOutline} from 'react-icons/io5';
 import {useDebouncedCallback} from 'use-debounce';
@@ -24,6 +25,7 @@ export function SearchField({label, value, onChange}: SearchFieldProps) {
         type="search"
         aria-label={label}
         placeholder={label}
+        maxLength={LIMITS.nameLength}
         value={draft ?? value}
         onChange={event => {
           setDraft(event.target.value);

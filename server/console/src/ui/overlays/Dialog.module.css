@@ -17,6 +17,10 @@
   background: var(--color-backdrop);
 }
 
+.opaque::backdrop {
+  background: var(--color-header);
+}
+
 body:has(.dialog[open]) {
   overflow: hidden;
 }

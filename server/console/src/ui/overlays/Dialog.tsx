@@ -11,7 +11,8 @@ export interface DialogProps {
   description?: ReactNode;
   size?: 'regular' | 'wide';
   actions?: ReactNode;
-  onClose: () => void;
+  /** Without it, the dialog cannot be dismissed and hides the page. */
+  onClose?: () => void;
   children: ReactNode;
 }
 
@@ -30,21 +31,21 @@ export function Dialog({title, description, size, actions, onClose, children}: D
   return createPortal(
     <dialog
       ref={dialogRef}
-      className={clsx(styles.dialog, size === 'wide' && styles.wide)}
+      className={clsx(styles.dialog, size === 'wide' && styles.wide, !onClose && styles.opaque)}
       aria-labelledby={titleId}
       onKeyDown={event => {
         // A repeated `cancel` event cannot be prevented, so Escape is handled before it fires.
         if (event.key === 'Escape') {
           event.preventDefault();
           event.stopPropagation();
-          onClose();
+          onClose?.();
         }
       }}
       onCancel={event => {
         // A file input's `cancel` event bubbles to the dialog.
         if (event.target === event.currentTarget) {
           event.preventDefault();
-          onClose();
+          onClose?.();
         }
       }}>
       <div className={styles.header}>
@@ -54,7 +55,9 @@ export function Dialog({title, description, size, actions, onClose, children}: D
       <div className={styles.body}>{children}</div>
       {actions && <div className={styles.actions}>{actions}</div>}
       {/* Last in the DOM, so that the first field receives the initial focus. */}
-      <IconButton className={styles.closeButton} icon={IoClose} label="Close" onClick={onClose} />
+      {onClose && (
+        <IconButton className={styles.closeButton} icon={IoClose} label="Close" onClick={onClose} />
+      )}
     </dialog>,
     document.body,
   );

@@ -8,6 +8,7 @@ import {Dialog, type DialogProps} from './Dialog';
 interface FormDialogProps<Values extends FieldValues>
   extends Omit<DialogProps, 'actions'>, Omit<FormProps<Values>, 'id'> {
   submitLabel: string;
+  onClose: () => void;
 }
 
 /** A form in a dialog, which asks before discarding changes. The caller closes it in `onSubmit`. */

@@ -1,7 +1,7 @@
 import type {FieldChange} from '@dewmark/domain';
 import {IoArrowForward} from 'react-icons/io5';
-import {Caption} from '@/ui';
-import styles from './Report.module.css';
+import {Caption} from './Caption';
+import styles from './ChangeList.module.css';
 
 export function ChangeList({changes}: {changes: readonly FieldChange[]}) {
   return (
