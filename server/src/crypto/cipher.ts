@@ -12,18 +12,25 @@ const TAG_BYTES = 16;
  */
 export interface Cipher {
   encrypt(plaintext: Buffer | string, location: string): Buffer;
+  /** Like `encrypt`, but joins neither the plaintext nor the ciphertext into one buffer. */
+  encryptChunks(chunks: Buffer[], location: string): Buffer[];
   /** Returns null when `ciphertext` fails authentication. */
   decrypt(ciphertext: Buffer, location: string): Buffer | null;
 }
 
 export function createCipher(keyBytes: Buffer): Cipher {
   const key = createSecretKey(keyBytes);
+
+  function encryptChunks(chunks: (Buffer | string)[], location: string): Buffer[] {
+    const nonce = randomBytes(NONCE_BYTES);
+    const cipher = createCipheriv(ALGORITHM, key, nonce).setAAD(Buffer.from(location));
+    const data = chunks.map(chunk => cipher.update(chunk));
+    return [nonce, ...data, cipher.final(), cipher.getAuthTag()];
+  }
+
   return {
-    encrypt(plaintext, location) {
-      const nonce = randomBytes(NONCE_BYTES);
-      const cipher = createCipheriv(ALGORITHM, key, nonce).setAAD(Buffer.from(location));
-      return Buffer.concat([nonce, cipher.update(plaintext), cipher.final(), cipher.getAuthTag()]);
-    },
+    encrypt: (plaintext, location) => Buffer.concat(encryptChunks([plaintext], location)),
+    encryptChunks,
     decrypt(ciphertext, location) {
       try {
         const nonce = ciphertext.subarray(0, NONCE_BYTES);

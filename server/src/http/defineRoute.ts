@@ -16,6 +16,8 @@ export interface RequestDefinition {
   body?: z.ZodType;
   /** The accepted types of a binary body, which the handler receives as a Buffer. */
   contentTypes?: readonly string[];
+  /** The handler receives a binary body as the chunks that arrived, which saves copying it. */
+  keepsChunks?: true;
   maxBodyBytes?: number;
   /** Returns extra problem members for a body whose first invalid value is at `path`. */
   describeInvalidBody?: (body: unknown, path: PropertyKey[]) => ProblemExtensions;
@@ -42,6 +44,8 @@ export interface BinaryContent {
 
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
 
+type BinaryBody<Input> = Input extends {keepsChunks: true} ? Buffer[] : Buffer;
+
 interface HandlerInput<
   Roles extends Access,
   Scope extends KeyAccess,
@@ -52,7 +56,7 @@ interface HandlerInput<
   params: Parsed<Input['params']>;
   query: Parsed<Input['query']>;
   headers: Parsed<Input['headers']>;
-  body: Input extends {contentTypes: readonly string[]} ? Buffer : Parsed<Input['body']>;
+  body: Input extends {contentTypes: readonly string[]} ? BinaryBody<Input> : Parsed<Input['body']>;
   request: Request;
   response: Response;
 }

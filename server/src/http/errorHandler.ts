@@ -1,8 +1,7 @@
-import {formatByteCount} from '@dewmark/domain';
 import type {ErrorRequestHandler} from 'express';
 import type {Logger} from 'pino';
 import {z} from 'zod';
-import {ApiError} from './errors';
+import {ApiError, createPayloadTooLargeError} from './errors';
 
 /** The errors that Express and its body parsers raise for a bad request. */
 const clientErrorSchema = z.object({
@@ -20,9 +19,7 @@ function convertToApiError(error: unknown): ApiError {
     case 400:
       return new ApiError('malformed_request', {detail: clientError.message});
     case 413:
-      return new ApiError('payload_too_large', {
-        detail: `The request is over the limit of ${formatByteCount(clientError.limit)}`,
-      });
+      return createPayloadTooLargeError(clientError.limit);
     case 415:
       return new ApiError('unsupported_media_type', {detail: clientError.message});
     case undefined:

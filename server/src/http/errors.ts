@@ -1,4 +1,4 @@
-import {type FieldErrors, SURVEY_STEP_LABELS} from '@dewmark/domain';
+import {formatByteCount, type FieldErrors, SURVEY_STEP_LABELS} from '@dewmark/domain';
 import {z} from 'zod';
 import {createEnumSchema, idSchema, sha256Schema} from './schemas';
 
@@ -132,4 +132,10 @@ export function assertNoFieldErrors(fieldErrors: FieldErrors): void {
   if (errors.length > 0) {
     throw createValidationError(errors);
   }
+}
+
+export function createPayloadTooLargeError(maxByteCount: number): ApiError {
+  return new ApiError('payload_too_large', {
+    detail: `The request is over the limit of ${formatByteCount(maxByteCount)}`,
+  });
 }

@@ -1,8 +1,14 @@
+import {finished} from 'node:stream/promises';
 import {promisify} from 'node:util';
 import express, {type Request, type Response} from 'express';
 import type {z} from 'zod';
 import type {RequestDefinition} from './defineRoute';
-import {createFieldError, createValidationError} from './errors';
+import {
+  ApiError,
+  createFieldError,
+  createPayloadTooLargeError,
+  createValidationError,
+} from './errors';
 
 const DEFAULT_MAX_BODY_BYTES = 1024 * 1024;
 const MAX_REPORTED_ERROR_COUNT = 20;
@@ -21,6 +27,25 @@ function validateInput<Output>(
   throw createValidationError(errors, describeInvalidInput?.(input, issues[0]?.path ?? []));
 }
 
+/** Reads an oversized body to its end without keeping it, so that the client gets the response. */
+async function readChunks(request: Request, maxByteCount: number): Promise<Buffer[]> {
+  const chunks: Buffer[] = [];
+  let byteCount = 0;
+  request.on('data', (chunk: Buffer) => {
+    byteCount += chunk.length;
+    if (byteCount <= maxByteCount) {
+      chunks.push(chunk);
+    }
+  });
+  await finished(request).catch(() => {
+    throw new ApiError('malformed_request', {detail: 'The request was aborted'});
+  });
+  if (byteCount > maxByteCount) {
+    throw createPayloadTooLargeError(maxByteCount);
+  }
+  return chunks;
+}
+
 async function readBody(
   definition: RequestDefinition,
   request: Request,
@@ -34,6 +59,9 @@ async function readBody(
     throw createFieldError('unsupported_media_type', 'Content-Type', message);
   }
   const options = {type, limit: definition.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES};
+  if (definition.keepsChunks) {
+    return readChunks(request, options.limit);
+  }
   if (definition.contentTypes) {
     await promisify(express.raw(options))(request, response);
     return request.body;

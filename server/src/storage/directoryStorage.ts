@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
-import {mkdir, open, readdir, readFile, rename, rm, writeFile} from 'node:fs/promises';
+import {mkdir, open, readdir, readFile, rename, rm} from 'node:fs/promises';
 import path from 'node:path';
-import type {ObjectStorage} from './objectStorage';
+import {countBytes, type ObjectStorage} from './objectStorage';
 
 const TEMPORARY_SUFFIX = '.tmp';
 
@@ -10,6 +10,20 @@ function ignoreMissingFile(error: NodeJS.ErrnoException): null {
     throw error;
   }
   return null;
+}
+
+async function writeAndSyncFile(filePath: string, chunks: Buffer[]): Promise<void> {
+  const handle = await open(filePath, 'w');
+  try {
+    // When the disk fills part way, `writev` returns a short count and no error.
+    const {bytesWritten} = await handle.writev(chunks);
+    if (bytesWritten !== countBytes(chunks)) {
+      throw new Error(`Wrote ${bytesWritten} of ${countBytes(chunks)} bytes to ${filePath}`);
+    }
+    await handle.sync();
+  } finally {
+    await handle.close();
+  }
 }
 
 /** Makes a rename within `directory` survive a power failure. */
@@ -28,7 +42,7 @@ export function createDirectoryStorage(rootDirectory: string): ObjectStorage {
       const temporaryPath = `${filePath}.${randomUUID()}${TEMPORARY_SUFFIX}`;
       await mkdir(path.dirname(filePath), {recursive: true});
       try {
-        await writeFile(temporaryPath, bytes, {flush: true});
+        await writeAndSyncFile(temporaryPath, [bytes].flat());
         await rename(temporaryPath, filePath);
       } catch (error) {
         await rm(temporaryPath, {force: true});

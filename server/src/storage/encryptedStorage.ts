@@ -8,7 +8,8 @@ export async function createEncryptedStorage(
 ): Promise<ObjectStorage> {
   const cipher = await keyring.getCipher(orgId);
   return {
-    putObject: (key, bytes) => objectStorage.putObject(key, cipher.encrypt(bytes, key)),
+    putObject: (key, bytes) =>
+      objectStorage.putObject(key, cipher.encryptChunks([bytes].flat(), key)),
     async getObject(key) {
       const ciphertext = await objectStorage.getObject(key);
       return ciphertext && cipher.decrypt(ciphertext, key);

@@ -30,7 +30,8 @@ export function createS3Storage({bucket, region, endpoint}: S3Options): ObjectSt
 
   return {
     async putObject(key, bytes) {
-      await client.send(new PutObjectCommand({Bucket: bucket, Key: key, Body: bytes}));
+      const body = Buffer.concat([bytes].flat());
+      await client.send(new PutObjectCommand({Bucket: bucket, Key: key, Body: body}));
     },
 
     async getObject(key) {

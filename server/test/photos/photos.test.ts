@@ -1,3 +1,4 @@
+import {randomBytes} from 'node:crypto';
 import {rm} from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
@@ -18,6 +19,16 @@ describe('PUT /photos/{id}', () => {
 
     expect(response).toMatchObject({status: 422, body: {code: 'photo_hash_mismatch'}});
     expect((await surveyor.get(`/photos/${photo.id}`)).status).toBe(404);
+  });
+
+  test('stores a photo that arrives in many chunks', async () => {
+    const {surveyor, caseId} = await createAssignedCase(server);
+    const bytes = randomBytes(1_000_000);
+    const photo = buildPhoto(bytes);
+
+    await surveyor.uploadPhoto(caseId, photo, bytes);
+
+    expect((await surveyor.get(`/photos/${photo.id}`)).bytes.equals(bytes)).toBe(true);
   });
 
   test('keeps the first bytes when others arrive for the same id', async () => {

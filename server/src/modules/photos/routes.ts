@@ -18,6 +18,7 @@ export const photoRoutes = [
       query: z.object({caseId: idSchema}),
       headers: z.object({'X-Content-SHA256': sha256Schema}),
       contentTypes: PHOTO_CONTENT_TYPES,
+      keepsChunks: true,
       maxBodyBytes: LIMITS.photoBytes,
     },
     response: {
@@ -37,7 +38,7 @@ export const photoRoutes = [
         caseId: query.caseId,
         sha256: headers['X-Content-SHA256'],
         contentType: request.is('image/png') ? 'image/png' : 'image/jpeg',
-        bytes: body,
+        chunks: body,
       }),
   }),
   defineRoute({

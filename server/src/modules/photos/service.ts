@@ -4,7 +4,7 @@ import type {Context} from '../../dependencies';
 import type {BinaryContent} from '../../http/defineRoute';
 import {ApiError, createFieldError} from '../../http/errors';
 import {createEncryptedStorage} from '../../storage/encryptedStorage';
-import type {ObjectStorage} from '../../storage/objectStorage';
+import {countBytes, type ObjectStorage} from '../../storage/objectStorage';
 import type {Principal} from '../auth/principal';
 import {canReadCase, createCaseNotFoundError, getRestrictingAssigneeId} from '../cases/access';
 import {wasEverAssigned} from '../cases/queries';
@@ -19,7 +19,7 @@ export interface PhotoUpload {
   caseId: string;
   sha256: string;
   contentType: PhotoContentType;
-  bytes: Buffer;
+  chunks: Buffer[];
 }
 
 /** The key includes the hash, so a racing upload of other bytes cannot replace the object. */
@@ -33,7 +33,7 @@ export function buildPhotoKey(
 export async function storePhoto(
   context: Context,
   principal: Principal,
-  {bytes, ...photo}: PhotoUpload,
+  {chunks, ...photo}: PhotoUpload,
 ): Promise<Pick<Photo, 'id' | 'sha256'>> {
   const {database} = context;
   const {orgId} = principal;
@@ -42,21 +42,22 @@ export async function storePhoto(
   ) {
     throw createCaseNotFoundError();
   }
-  if (bytes.length === 0) {
+  const byteCount = countBytes(chunks);
+  if (byteCount === 0) {
     throw createFieldError('validation_failed', 'body', 'The photo is empty');
   }
-  if (computeSha256(bytes) !== photo.sha256) {
+  if (computeSha256(chunks) !== photo.sha256) {
     throw createFieldError('photo_hash_mismatch', 'X-Content-SHA256');
   }
 
   // The object is stored first, so that no row refers to missing bytes, and on every upload, so that
   // a device can replace an object that the bucket has lost.
   const storage = await createEncryptedStorage(context, orgId);
-  await storage.putObject(buildPhotoKey({...photo, orgId}, 'original'), bytes);
+  await storage.putObject(buildPhotoKey({...photo, orgId}, 'original'), chunks);
   const row = await insertPhoto(database, {
     ...photo,
     orgId,
-    byteCount: bytes.length,
+    byteCount,
     uploadedAt: context.getCurrentTime(),
   });
   if (row?.sha256 !== photo.sha256 || row.caseId !== photo.caseId) {
