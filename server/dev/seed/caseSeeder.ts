@@ -78,7 +78,13 @@ export async function seedCase(seed: Seed, assignee: UserPrincipal | null, field
     const {survey, uploads} = buildSurvey(caseCopy, findings, seed.images, sealedAt);
     for (const {photo, bytes} of uploads) {
       const {id, sha256, contentType} = photo;
-      await storePhoto(getContextAt(sealedAt), principal, {id, caseId, sha256, contentType, bytes});
+      await storePhoto(getContextAt(sealedAt), principal, {
+        id,
+        caseId,
+        sha256,
+        contentType,
+        chunks: [bytes],
+      });
     }
     await sealSurvey(sealedAt, survey);
     return survey;
