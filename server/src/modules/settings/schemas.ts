@@ -56,12 +56,9 @@ export const holidayChangeSchema = z.strictObject({
 
 export const holidayChangeResultSchema = z
   .object({
-    changedCaseCount: z
-      .int()
-      .nullable()
-      .meta({
-        description: 'Cases on which a due date moved. Null when a job is recomputing many cases.',
-      }),
+    changedCaseCount: z.int().nullable().meta({
+      description: 'Cases on which a due date moved. Null when a job is recomputing many cases.',
+    }),
   })
   .meta({id: 'HolidayChangeResult'});
 

@@ -127,6 +127,12 @@ test.describe('a corrected case', () => {
     await webConsole.capture('case-audit');
   });
 
+  test('edit form', async ({page, webConsole}) => {
+    await clickLink(page, 'Edit');
+    await waitForHeading(page, 'Edit case');
+    await webConsole.capture('case-edit');
+  });
+
   test('property', async ({page, webConsole}) => {
     await clickLink(page, 'Property history');
     await expect(page.getByRole('table', {name: 'Sealed surveys'})).toBeVisible();

@@ -67,9 +67,10 @@ function renderNextMilestone({milestones}: CaseRow) {
   );
 }
 
-function renderSurvey({sealedVersion, reviewState, hasDraft}: CaseRow) {
+function renderSurvey({sealedVersion, reviewState, hasDraft, status}: CaseRow) {
   if (reviewState === null) {
-    return <Badge>{hasDraft ? 'Draft' : 'Not started'}</Badge>;
+    const emptyLabel = status === 'open' ? 'Not started' : 'No survey';
+    return <Badge>{hasDraft ? 'Draft' : emptyLabel}</Badge>;
   }
   return (
     <>

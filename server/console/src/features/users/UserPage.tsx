@@ -33,7 +33,7 @@ function UserDetail({user}: {user: Schemas['UserAccount']}) {
   return (
     <Page
       title={user.displayName}
-      backLink={{to: '/users', label: 'All users'}}
+      backLink={{to: '/users', label: 'Users'}}
       actions={
         user.id !== session.user.id && (
           <>

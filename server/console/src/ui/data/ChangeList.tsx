@@ -13,7 +13,7 @@ export function ChangeList({changes}: {changes: readonly FieldChange[]}) {
           {before !== null && after !== null && (
             <IoArrowForward role="img" aria-label="changed to" />
           )}
-          {after !== null && <ins data-tone="success">{after}</ins>}
+          {after !== null && <ins data-tone={before === null ? 'neutral' : 'success'}>{after}</ins>}
         </li>
       ))}
     </ul>
