@@ -16,6 +16,7 @@ const NEWEST_INVESTIGATION_WORKING_DAYS_AGO = 4;
 const REPORTS: {
   hazardTypes: HazardType[];
   reportedProblem: string;
+  emergency?: boolean;
   findings: SurveyFindings | null;
 }[] = [
   {
@@ -25,7 +26,8 @@ const REPORTS: {
   },
   {
     hazardTypes: ['damp'],
-    reportedProblem: 'The kitchen wall is wet after rain.',
+    reportedProblem: 'The kitchen wall is wet around the sockets after rain.',
+    emergency: true,
     findings: PENETRATING_DAMP_FINDINGS,
   },
   {hazardTypes: ['excessCold'], reportedProblem: 'A draught from the front door.', findings: null},
@@ -65,14 +67,22 @@ async function seedClosedCase(seed: Seed, index: number): Promise<void> {
   const getInstant = (dayOffset: number, time: string) =>
     seed.calendar.getWorkingDaysAgo(investigatedDaysAgo - dayOffset, time);
 
+  const reportOffset = -getCyclicItem(INVESTIGATION_DURATIONS, index);
   const {addEvent, addSummary, addInvestigation} = await seedCase(seed, seed.secondSurveyor, {
     ...report,
     ...getHome(1 + ((index * 7) % 23), getCyclicItem(STREET_NAMES, index)),
-    reportedAt: getInstant(-getCyclicItem(INVESTIGATION_DURATIONS, index), '10:10'),
+    reportedAt: getInstant(reportOffset, '10:10'),
     externalRef: `REP-${47_900 - index * 37}`,
     tenantName: `${getCyclicItem(FORENAMES, index)} ${getCyclicItem(SURNAMES, index)}`,
     tenantPhone: `07700 900${100 + index * 19}`,
   });
+
+  if (report.emergency) {
+    await addEvent(getInstant(reportOffset, '14:30'), {
+      type: 'emergencyActionCompleted',
+      note: 'The electrician isolated the sockets.',
+    });
+  }
 
   const workDays = getCyclicItem(SAFETY_WORK_DURATIONS, index);
   if (findings) {
