@@ -27,15 +27,21 @@ CREATE FUNCTION remove_punctuation(content text) RETURNS text LANGUAGE sql IMMUT
   RETURN translate(replace(content, '’', ''), '-/.@<>''', '      ');
 
 -- The last term is the postcode without its space.
-ALTER TABLE cases ADD COLUMN search_vector tsvector NOT NULL GENERATED ALWAYS AS (
-  to_tsvector('simple', remove_punctuation(
-    address || ' ' || uprn || ' ' || coalesce(external_ref, '') || ' '
-      || replace(right(address, 8), ' ', '')
-  ))
-) STORED;
+CREATE FUNCTION build_search_vector(address text, identifiers text) RETURNS tsvector
+  LANGUAGE sql IMMUTABLE
+  RETURN to_tsvector('simple', remove_punctuation(
+    address || ' ' || identifiers || ' ' || replace(right(address, 8), ' ', '')
+  ));
+
+ALTER TABLE cases ADD COLUMN search_vector tsvector NOT NULL
+  GENERATED ALWAYS AS (build_search_vector(address, uprn || ' ' || coalesce(external_ref, ''))) STORED;
+ALTER TABLE properties ADD COLUMN search_vector tsvector NOT NULL
+  GENERATED ALWAYS AS (build_search_vector(address, uprn)) STORED;
 
 -- Without a pending list, which every search would have to scan.
 CREATE INDEX ON cases USING gin (search_vector) WITH (fastupdate = off);
+-- A short pending list, because imports insert in bulk.
+CREATE INDEX ON properties USING gin (search_vector) WITH (gin_pending_list_limit = 512);
 
 -- The overview reads these totals, so its time does not grow with the number of cases. Their
 -- triggers are deferred to the commit, when the transaction holds the organisation's row of

@@ -9,3 +9,9 @@ export function isAnyOf(column: string, values: readonly string[]) {
 export function encodeBase64(column: string) {
   return sql<string>`encode(${sql.ref(column)}, 'base64')`;
 }
+
+/** Every word must match, and the last is a prefix. A search with no words matches nothing. */
+export function matchesEveryWord(search: string) {
+  const words = sql`plainto_tsquery('simple', remove_punctuation(${search}))`;
+  return sql<boolean>`search_vector @@ (nullif(${words}::text, '') || ':*')::tsquery`;
+}

@@ -19,6 +19,7 @@ async function listProperties(query: Record<string, string>): Promise<PropertyPa
 
 test.each<[Record<string, string>, string[]]>([
   [{search: 'halifax alder'}, ['9001']],
+  [{search: 'alder ell'}, ['9103']],
   [{search: 'hx12ab'}, ['9001']],
   [{search: "John's"}, ['9002']],
   [{search: 'johns'}, ['9002']],

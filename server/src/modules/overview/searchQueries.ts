@@ -1,5 +1,6 @@
 import {getDueSoonThreshold} from '@dewmark/domain';
 import {type Expression, type RawBuilder, sql} from 'kysely';
+import {matchesEveryWord} from '../../db/expressions';
 import type {CaseReader} from '../cases/loadCases';
 import {buildCaseSummaryQuery} from '../cases/queries';
 import type {CaseFilter, CasePosition, CaseSearch} from './schemas';
@@ -55,12 +56,6 @@ function buildViewConditions(reader: CaseReader): Record<CaseFilter['view'], Exp
   };
 }
 
-/** Every word must match, and the last is a prefix. A search with no words matches nothing. */
-function buildSearchCondition(search: string): Expression<boolean> {
-  const words = sql`plainto_tsquery('simple', remove_punctuation(${search.replace(PADDED_UPRN_PATTERN, '')}))`;
-  return sql`search_vector @@ (nullif(${words}::text, '') || ':*')::tsquery`;
-}
-
 function buildCursorCondition(
   {sort, direction}: CaseFilter,
   cursor: CasePosition,
@@ -77,7 +72,7 @@ function buildMatchQuery(reader: CaseReader, caseSearch: CaseSearch) {
     // Kysely leaves out the properties that are undefined.
     .where(builder => builder.and({assigneeId, status, uprn}));
   if (search !== '') {
-    query = query.where(buildSearchCondition(search));
+    query = query.where(matchesEveryWord(search.replace(PADDED_UPRN_PATTERN, '')));
   }
   if (hazardType) {
     query = query.where(sql<boolean>`${hazardType} = ANY(hazard_types)`);

@@ -1,12 +1,9 @@
 import {parseUprn} from '@dewmark/domain';
 import {expressionBuilder, sql} from 'kysely';
 import type {Database} from '../../db/connection';
+import {matchesEveryWord} from '../../db/expressions';
 import type {Tables} from '../../db/tables';
 import type {PropertyListQuery} from './schemas';
-
-/** Removed from addresses, so that "hx12ab" finds "HX1 2AB" and "johns" finds "John’s". */
-const IGNORED_CHARACTERS = " '’";
-const WORD_PATTERN = /[\p{L}\p{N}]+/gu;
 
 function buildOpenCaseQuery() {
   return expressionBuilder<Tables, 'properties'>()
@@ -17,12 +14,10 @@ function buildOpenCaseQuery() {
 }
 
 function buildSearchCondition(search: string) {
-  const patterns = (search.match(WORD_PATTERN) ?? []).map(word => `%${word}%`);
-  const hasEveryWord = sql<boolean>`translate(address, ${IGNORED_CHARACTERS}, '') ILIKE ALL(${patterns})`;
   const parsedUprn = parseUprn(search);
   return parsedUprn.isValid
-    ? sql<boolean>`(starts_with(uprn, ${parsedUprn.uprn}) OR ${hasEveryWord})`
-    : hasEveryWord;
+    ? sql<boolean>`(${matchesEveryWord(parsedUprn.uprn)} OR ${matchesEveryWord(search)})`
+    : matchesEveryWord(search);
 }
 
 function buildMatchQuery(database: Database, orgId: string, {search, filter}: PropertyListQuery) {
