@@ -6,7 +6,13 @@ import {CHAIN_CHECK_SCHEDULE} from '../modules/overview/chainChecks';
 import {WEBHOOK_SCHEDULE} from '../modules/webhooks/jobs';
 import {createTaskList} from './tasks';
 
-const CONCURRENT_JOB_COUNT = 2;
+/** Every new job wakes every runner. The delay saves this one an empty fetch for each seal. */
+const OTHER_JOBS_PRESET: GraphileConfig.Preset = {
+  worker: {
+    concurrentJobs: 2,
+    localQueue: {size: 2, refetchDelay: {durationMs: 200, maxAbortThreshold: Infinity}},
+  },
+};
 
 /** Every seal adds one short job that waits on storage, so these are fetched and run in batches. */
 const SIGNED_COPY_PRESET: GraphileConfig.Preset = {
@@ -30,7 +36,7 @@ export async function startWorker(context: Context): Promise<{stop(): Promise<un
       ...options,
       taskList: otherTasks,
       parsedCronItems: parseCronItems(schedules),
-      concurrency: CONCURRENT_JOB_COUNT,
+      preset: OTHER_JOBS_PRESET,
     }),
     await run({
       ...options,
