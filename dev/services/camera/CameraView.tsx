@@ -20,28 +20,24 @@ const CANVAS_STYLE: CSSProperties = {
 };
 
 /** Shows a generated wall. A capture returns the current frame, and then the wall changes. */
-export function CameraView({ref, isActive, isTorchOn, onReady, style}: CameraViewProps) {
+export function CameraView({ref, isTorchOn, onReady, style}: CameraViewProps) {
   const canvasRef = useRef<HTMLCanvasElement>(null);
   const [seed, setSeed] = useState(createSeed);
   const reportReady = useEffectEvent(() => onReady({hasTorch: true}));
 
   useEffect(() => {
     const context = canvasRef.current?.getContext('2d', {willReadFrequently: true});
-    if (isActive && context) {
+    if (context) {
       drawWall(context, {seed, isTorchOn});
     }
-  }, [isActive, isTorchOn, seed]);
+  }, [isTorchOn, seed]);
 
-  useEffect(() => {
-    if (isActive) {
-      reportReady();
-    }
-  }, [isActive]);
+  useEffect(() => reportReady(), []);
 
   useImperativeHandle(ref, () => ({
     async capturePhoto() {
-      if (!isActive || !canvasRef.current) {
-        throw new Error('capturePhoto needs a mounted CameraView with isActive set to true');
+      if (!canvasRef.current) {
+        throw new Error('capturePhoto needs a mounted CameraView');
       }
       const blob = new Blob([encodeJpeg(canvasRef.current)], {type: 'image/jpeg'});
       setSeed(createSeed());

@@ -41,7 +41,6 @@ export interface CameraHandle {
 
 export interface CameraViewProps {
   ref: Ref<CameraHandle>;
-  isActive: boolean;
   isTorchOn: boolean;
   onReady(capabilities: {hasTorch: boolean}): void;
   onError(error: Error): void;

@@ -56,7 +56,6 @@ export function CameraStep({capture, isTorchOn, onTorchChange, warnings, status}
         permission === 'granted' && (
           <camera.CameraView
             ref={cameraRef}
-            isActive
             isTorchOn={isTorchOn}
             onReady={handleReady}
             onError={handleError}

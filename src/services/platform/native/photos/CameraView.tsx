@@ -16,7 +16,7 @@ const PHOTO_OUTPUT_OPTIONS: Partial<PhotoOutputOptions> = {
   quality: JPEG_QUALITY,
 };
 
-export function CameraView({ref, isActive, isTorchOn, onReady, onError, style}: CameraViewProps) {
+export function CameraView({ref, isTorchOn, onReady, onError, style}: CameraViewProps) {
   const cameraRef = useRef<CameraRef>(null);
   const photoOutput = usePhotoOutput(PHOTO_OUTPUT_OPTIONS);
   // Android rejects any torch mode, even "off", unless the camera is running and has a torch.
@@ -46,8 +46,8 @@ export function CameraView({ref, isActive, isTorchOn, onReady, onError, style}: 
       style={style}
       device="back"
       outputs={[photoOutput]}
-      isActive={isActive}
-      torchMode={isActive && canSetTorch ? torchMode : undefined}
+      isActive
+      torchMode={canSetTorch ? torchMode : undefined}
       enableNativeTapToFocusGesture
       enableNativeZoomGesture
       onStarted={handleStarted}
