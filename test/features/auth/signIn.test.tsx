@@ -1,7 +1,7 @@
 import {DAY_MS} from '@dewmark/domain';
 import {screen} from '@testing-library/react-native';
 import type {TestUser} from '../../support/organisation';
-import {enterText, pressButton} from '../../support/ui/interactions';
+import {enterText, pressButton, runAndFlush} from '../../support/ui/interactions';
 import {createSignedInApp, createTestApp} from '../../support/ui/renderApp';
 
 async function submitSignIn({orgCode, username, password}: TestUser) {
@@ -84,6 +84,16 @@ test('requires a sign-in after 15 days offline', async () => {
   await restartOfflineAfter(15);
 
   expect(await screen.findByText('Sign in again to continue')).toBeOnTheScreen();
+});
+
+test('shows the disabled message to a user who is disabled while signed in', async () => {
+  const {server, session, renderApp} = await createSignedInApp();
+  await renderApp();
+  server.switches.refusalStatus = 403;
+
+  await runAndFlush(session.sync.syncNow);
+
+  expect(await screen.findByText('Account disabled, contact your administrator')).toBeOnTheScreen();
 });
 
 test('recovers the session when the keychain responds on a retry', async () => {

@@ -1,8 +1,13 @@
 import {LOW_FREE_SPACE_BYTES} from '@dewmark/domain';
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {useEffect} from 'react';
 import type {CameraViewProps} from '../../../src/services/platform';
-import {capturePhoto, pressButton, returnToForeground} from '../../support/ui/interactions';
+import {
+  capturePhoto,
+  doubleTapButton,
+  pressButton,
+  returnToForeground,
+} from '../../support/ui/interactions';
 import {createPhotoFieldApp} from './renderPhotoField';
 
 function FailingCameraView({onError}: CameraViewProps) {
@@ -123,12 +128,8 @@ test('saves once on a double tap', async () => {
   const {onAdd, renderPhotoField} = await createPhotoFieldApp();
   renderPhotoField();
   await capturePhoto();
-  const button = await screen.findByRole('button', {name: 'Use photo', disabled: false});
 
-  await act(async () => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
+  await doubleTapButton('Use photo');
 
   expect(onAdd).toHaveBeenCalledTimes(1);
 });

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {
   chooseMoreAction,
   createAppWithCase,
@@ -6,6 +6,7 @@ import {
   saveForm,
 } from '../../support/ui/caseScreens';
 import {
+  doubleTapButton,
   enterText,
   pickValue,
   pressButton,
@@ -31,17 +32,21 @@ async function fillNewCase() {
   return {...app, listNewCases: () => app.session.cases.listCasesAtProperty('4217')};
 }
 
-test('a double tap on Save creates one case, from only an address and a UPRN', async () => {
+test('creates a damp and mould case from only an address and a UPRN', async () => {
   const {listNewCases} = await fillNewCase();
-  const saveButton = screen.getByRole('button', {name: 'Save case'});
 
-  await act(async () => {
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-  });
+  await saveForm('Save case');
 
-  expect(await screen.findByRole('heading', {name: '3 Fuller Street'})).toBeOnTheScreen();
   expect(await listNewCases()).toMatchObject([{hazardTypes: ['damp', 'mould']}]);
+});
+
+test('a double tap on Save creates one case', async () => {
+  const {listNewCases} = await fillNewCase();
+
+  await doubleTapButton('Save case');
+
+  await screen.findByText('Milestones');
+  expect(await listNewCases()).toHaveLength(1);
 });
 
 test('names the cause of an invalid UPRN and keeps the address', async () => {

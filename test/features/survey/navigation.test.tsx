@@ -1,6 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildReading} from '../../support/builders';
-import {pressButton, setWindowSize} from '../../support/ui/interactions';
+import {doubleTapButton, pressButton, setWindowSize} from '../../support/ui/interactions';
 import {renderDraft} from './renderWizard';
 
 test('goes to the previous step on the system Back', async () => {
@@ -46,6 +46,15 @@ test('does not let a double tap on Next reach Finalise', async () => {
   fireEvent.press(screen.getByRole('button', {name: 'Next: Review'}));
 
   expect(screen.getByRole('button', {name: 'Finalise'})).toBeDisabled();
+});
+
+test('finalises once on a double tap', async () => {
+  const {session} = await renderDraft({step: 'review'});
+  const finaliseSurvey = jest.spyOn(session.surveys, 'finaliseSurvey');
+
+  await doubleTapButton('Finalise');
+
+  expect(finaliseSurvey).toHaveBeenCalledTimes(1);
 });
 
 test('replaces itself with the report after Finalise', async () => {

@@ -28,6 +28,15 @@ export function pressButton(name: string | RegExp): Promise<void> {
   return pressControl('button', name);
 }
 
+/** Presses twice before the first press has rendered. */
+export async function doubleTapButton(name: string): Promise<void> {
+  const button = await screen.findByRole('button', {name, disabled: false});
+  await runAndFlush(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
 export function openTab(name: 'Cases' | 'Map' | 'Sync' | 'Settings'): Promise<void> {
   return pressControl('tab', name);
 }

@@ -1,9 +1,8 @@
 import {formatCount, type MissingItem} from '@dewmark/domain';
 import {StackActions, useNavigation} from '@react-navigation/native';
-import {useMutation} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
-import {getUserMessage} from '../../../services/session';
 import {useShowToast} from '../../../shared/components/ui';
+import {useGuardedSave} from '../../../shared/hooks';
 import {useDraft, useDraftEditor} from './useDraft';
 
 /** Finalise appears where Next was, so it ignores the second half of a double tap. */
@@ -24,27 +23,31 @@ export function useFinalise() {
   const {finaliseDraft} = useDraftEditor();
   const surveyId = useDraft(({record}) => record.id);
   const [isEnabled, setIsEnabled] = useState(false);
+  const [missingItemsText, setMissingItemsText] = useState<string | null>(null);
 
   useEffect(() => {
     const timer = setTimeout(() => setIsEnabled(true), ENABLE_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
 
-  const {mutate, data, error, isPending} = useMutation({
-    mutationFn: finaliseDraft,
-    onSuccess(missingItems) {
-      if (missingItems.length === 0) {
-        // This also replaces an Undo toast, which can no longer take effect.
-        showToast({message: 'Survey finalised'});
-        navigation.dispatch(StackActions.replace('SurveyReport', {surveyId}));
-      }
+  const {startSave, isSubmitted, errorMessage} = useGuardedSave<void, MissingItem[]>(
+    finaliseDraft,
+    {
+      onSuccess(missingItems) {
+        setMissingItemsText(describeMissingItems(missingItems));
+        if (missingItems.length === 0) {
+          // This also replaces an Undo toast, which can no longer take effect.
+          showToast({message: 'Survey finalised'});
+          navigation.dispatch(StackActions.replace('SurveyReport', {surveyId}));
+        }
+      },
     },
-  });
+  );
 
   return {
-    finaliseSurvey: mutate,
+    finaliseSurvey: startSave,
     isEnabled,
-    isPending,
-    problem: error ? getUserMessage(error) : describeMissingItems(data ?? []),
+    isPending: isSubmitted && missingItemsText === null,
+    problem: errorMessage ?? missingItemsText,
   };
 }
