@@ -11,9 +11,10 @@ export type LayoutSize = 'compact' | 'medium' | 'wide';
 /** Follows the window rather than the device, so rotation and split view change it. */
 export function useLayoutSize(): LayoutSize {
   const {width: windowWidth, fontScale} = useWindowDimensions();
+  const isShort = useIsShortWindow();
   // Large text needs wider columns, though not in proportion, because spacing does not scale.
   const width = windowWidth / Math.sqrt(Math.max(fontScale, 1));
-  if (width >= WIDE_MIN_WIDTH) {
+  if (width >= WIDE_MIN_WIDTH && !isShort) {
     return 'wide';
   }
   return width >= MEDIUM_MIN_WIDTH ? 'medium' : 'compact';

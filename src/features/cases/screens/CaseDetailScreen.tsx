@@ -19,7 +19,7 @@ function useIsOnlyScreenAboveCasesTab(): boolean {
 export function CaseDetailScreen({navigation, route}: StackScreenProps<'CaseDetail'>) {
   const {caseId} = route.params;
   const layoutSize = useLayoutSize();
-  const isOnDevice = useCase(caseId).data !== null;
+  const isOnDevice = Boolean(useCase(caseId).data);
   const shouldShowBesideList = useIsOnlyScreenAboveCasesTab() && layoutSize === 'wide';
 
   useEffect(() => {

@@ -11,6 +11,7 @@ import {
 } from '../../../shared/components/map';
 import {useNow} from '../../../shared/hooks';
 import type {Size} from '../../../shared/utils/geometry';
+import {TOUCH_TARGET_SIZE} from '../../../theme';
 import {useAccount} from '../../auth';
 import {
   createPinIndex,
@@ -35,7 +36,9 @@ export function useCaseMap({cases, size, onOpenCase}: CaseMapProps) {
   const now = useNow();
   const {bankHolidays} = useAccount().organisation;
   const mapRef = useRef<TileMapHandle>(null);
-  const getFittedViewport = () => fitViewport(cases, size, {maxZoom: MAX_ZOOM});
+  // Keeps the easternmost pin clear of the zoom buttons.
+  const fitArea = {...size, width: size.width - TOUCH_TARGET_SIZE};
+  const getFittedViewport = () => fitViewport(cases, fitArea, {maxZoom: MAX_ZOOM});
   const [viewport, setViewport] = useState(getFittedViewport);
   const [listedCases, setListedCases] = useState<PinnedCase[] | null>(null);
   const pinIndex = useMemo(() => createPinIndex(cases), [cases]);

@@ -16,8 +16,9 @@ export function MapScreen() {
   const isOnline = useSyncSummary(summary => summary.isOnline);
   const hasCompletedPull = useSyncSummary(summary => summary.hasCompletedPull);
   const isShort = useIsShortWindow();
-  const isListBesideMap = (useLayoutSize() === 'wide' || isShort) && isOnline;
   const {data, isPending, isError, refetch} = useOpenCases();
+  const isMapShown = isOnline && !isError;
+  const isListBesideMap = (useLayoutSize() === 'wide' || isShort) && isMapShown;
   const {size, onLayout} = useViewSize();
   const openCase = (caseId: string) => navigation.navigate('CaseDetail', {caseId});
 
@@ -28,7 +29,7 @@ export function MapScreen() {
         subtitle={data ? formatCount(data.cases.length, 'open case') : 'Open cases'}
       />
       <View style={[styles.fill, isListBesideMap && styles.panes]}>
-        {isOnline ? (
+        {isMapShown && (
           <View style={styles.mapPane}>
             <MapLegend />
             <View testID="mapArea" style={styles.fill} onLayout={onLayout}>
@@ -43,7 +44,8 @@ export function MapScreen() {
               )}
             </View>
           </View>
-        ) : (
+        )}
+        {!isOnline && (
           <View style={styles.offlineNotice}>
             <Banner
               tone="info"

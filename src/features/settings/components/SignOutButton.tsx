@@ -1,18 +1,19 @@
 import {useMutation} from '@tanstack/react-query';
 import {Button, ConfirmDialog} from '../../../shared/components/ui';
-import {useSessionManager} from '../../../shared/hooks';
+import {useSessionManager, useShowError} from '../../../shared/hooks';
 import {describeQueue, useSyncSummary} from '../../sync';
 
 /** Signs out at once if nothing is queued, and otherwise only after the user accepts the loss. */
 export function SignOutButton() {
   const sessionManager = useSessionManager();
+  const showError = useShowError();
   const queueText = useSyncSummary(describeQueue);
   const {
     mutate: signOut,
     data: isSignedOut,
     isPending,
     reset,
-  } = useMutation({mutationFn: sessionManager.signOut});
+  } = useMutation({mutationFn: sessionManager.signOut, onError: showError});
   const isBlockedByQueue = isSignedOut === false && queueText !== '';
   return (
     <>

@@ -5,11 +5,11 @@ import {
   formatDate,
 } from '@dewmark/domain';
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
-import {SPACING} from '../../../theme';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import {LIMITED_TEXT_SCALE, SPACING} from '../../../theme';
 import {useNow} from '../../hooks/useNow';
 import {useServices} from '../../hooks/useServices';
-import {Row} from '../layout';
+import {Row, Stack} from '../layout';
 import {AppText, Icon, IconButton, Touchable} from '../ui';
 import {Field, InputFrame, type FieldProps} from './Field';
 
@@ -94,27 +94,30 @@ export function DateTimeField({
   timeLabel,
   ...dateProps
 }: DateFieldProps & {timeLabel: string}) {
+  // At a large text size, the time would wrap beside the date.
+  const isStacked = useWindowDimensions().fontScale > LIMITED_TEXT_SCALE;
+  const Container = isStacked ? Stack : Row;
   const date = value === null ? null : convertToLondonDate(value);
   const time = value === null ? DEFAULT_TIME : convertToLondonTime(value);
   return (
-    <Row gap="md" align="flex-start">
+    <Container gap="md" align="stretch">
       <PickerField
         {...dateProps}
         mode="date"
-        flex={5}
+        flex={isStacked ? undefined : 5}
         value={date}
         onChange={pickedDate => onChange(convertFromLondonTime(pickedDate, time))}
       />
       {date !== null && (
         <PickerField
           mode="time"
-          flex={3}
+          flex={isStacked ? undefined : 3}
           label={timeLabel}
           value={time}
           onChange={pickedTime => onChange(convertFromLondonTime(date, pickedTime))}
         />
       )}
-    </Row>
+    </Container>
   );
 }
 

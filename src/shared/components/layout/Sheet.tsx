@@ -101,7 +101,7 @@ const useStyles = createThemedStyles(colors =>
       borderBottomWidth: 1,
       borderBottomColor: colors.border,
     },
-    titles: {flex: 1},
+    titles: {flex: 1, paddingTop: SPACING.sm, paddingBottom: SPACING.xs},
     // In Yoga, a child that can grow stretches a content-sized parent to all the available space.
     scrollView: {flexGrow: 0},
     content: {padding: SPACING.lg, gap: SPACING.lg},

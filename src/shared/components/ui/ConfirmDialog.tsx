@@ -70,7 +70,15 @@ export function ConfirmDialog({
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
     surface: {backgroundColor: colors.surface},
-    content: {padding: SPACING.xl, margin: 0, minWidth: 0, borderRadius: RADIUS.sheet},
+    // The library's backdrop is too faint to separate the dialog from a dark screen without a border.
+    content: {
+      padding: SPACING.xl,
+      margin: 0,
+      minWidth: 0,
+      borderWidth: 1,
+      borderColor: colors.controlBorder,
+      borderRadius: RADIUS.sheet,
+    },
     header: {margin: 0},
     message: {marginTop: SPACING.sm, marginBottom: SPACING.xl},
     buttons: {flexDirection: 'row', flexWrap: 'wrap-reverse', gap: SPACING.md},

@@ -6,7 +6,8 @@ import {useRequiredContext} from '../../hooks/useRequiredContext';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
 
-const TOAST_DURATION_MS = 7000;
+const MESSAGE_DURATION_MS = 4000;
+const ACTION_DURATION_MS = 7000;
 /** Keeps the toast above a tab bar or an action bar. */
 const BOTTOM_OFFSET = 88;
 
@@ -32,7 +33,8 @@ export function ToastProvider({children}: {children: ReactNode}) {
       return;
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    const durationMs = toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS;
+    const timer = setTimeout(() => setToast(null), durationMs);
     return () => clearTimeout(timer);
   }, [toast]);
 

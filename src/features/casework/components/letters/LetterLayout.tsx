@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {ActionBar, Row, ScrollContent} from '../../../../shared/components/layout';
 import {Button, useShowToast} from '../../../../shared/components/ui';
-import {useServices} from '../../../../shared/hooks';
+import {useLayoutSize, useServices} from '../../../../shared/hooks';
 
 const MAX_WIDTH = 760;
 
@@ -19,6 +19,7 @@ interface LetterLayoutProps {
 export function LetterLayout({message, recordAction, onShared, children}: LetterLayoutProps) {
   const {sharing} = useServices();
   const showToast = useShowToast();
+  const buttonStyle = useLayoutSize() === 'compact' ? styles.compactButton : styles.button;
   const shareMutation = useMutation({
     mutationFn: (options: {title: string; text: string}) => sharing.shareText(options),
     onError: () => showToast({message: 'The letter could not be shared. Try again.'}),
@@ -43,14 +44,14 @@ export function LetterLayout({message, recordAction, onShared, children}: Letter
             isDisabled={message === null}
             isLoading={shareMutation.isPending}
             onPress={shareMessage}
-            style={styles.button}
+            style={buttonStyle}
           />
           {recordAction && (
             <Button
               {...recordAction}
               icon="checkmark"
               isDisabled={message === null}
-              style={styles.button}
+              style={buttonStyle}
             />
           )}
         </Row>
@@ -60,5 +61,6 @@ export function LetterLayout({message, recordAction, onShared, children}: Letter
 }
 
 const styles = StyleSheet.create({
-  button: {flexGrow: 1, maxWidth: 240},
+  button: {minWidth: 200},
+  compactButton: {flexGrow: 1},
 });

@@ -1,4 +1,5 @@
 import type {ResultStatus} from '@dewmark/domain';
+import {Row} from '../../../../shared/components/layout';
 import {Badge, Icon, ListRow, type IconName} from '../../../../shared/components/ui';
 
 export interface ItemSummary {
@@ -29,10 +30,10 @@ export function ItemRow({item, onPress, hasChevron = Boolean(onPress)}: ItemRowP
       title={item.title}
       subtitle={item.subtitle}
       trailing={
-        <>
+        <Row gap="md">
           <ItemStatus {...item} />
           {hasChevron && <Icon name="chevron-forward" size={18} color="secondaryText" />}
-        </>
+        </Row>
       }
       onPress={onPress}
     />
