@@ -51,7 +51,7 @@ const HERMES_MESSAGE = 'Hermes does not implement this reliably.';
 
 module.exports = [
   {ignores: ['android', 'ios', 'server', 'build', 'test-results', '**/schema.d.ts']},
-  // The project has no Flow code, and the Flow plugin does not run on ESLint 9.
+  // The project has no Flow code.
   ...reactNativeConfig.filter(config => !config.plugins?.['ft-flow']),
   {
     plugins: {'import-x': importX},
