@@ -1,4 +1,4 @@
-import {createSealedCase} from '../app/audit/sealedCase';
+import {createSealedCase} from '../support/sealedCase';
 import {openCase} from '../pages/cases';
 import {
   getHeading,

@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {createSealedCase} from '../app/audit/sealedCase';
+import {createSealedCase} from '../support/sealedCase';
 import {expect, test} from '../support/consoleFixtures';
 
 async function submitDialog(page: Page, name = 'Save'): Promise<void> {

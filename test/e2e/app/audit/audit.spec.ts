@@ -3,7 +3,7 @@ import {openCase} from '../../pages/cases';
 import {pressButton} from '../../pages/controls';
 import {getHeading, openAudit, openReport, verifyChain} from '../../pages/report';
 import {expect, test} from '../../support/fixtures';
-import {createSealedCase, tamperWithNextPull} from './sealedCase';
+import {createSealedCase, tamperWithNextPull} from '../../support/sealedCase';
 
 test('reports a break at the version whose sealed text was changed', async ({
   page,

@@ -4,7 +4,7 @@ import {openCase} from '../../pages/cases';
 import {pressButton} from '../../pages/controls';
 import {getHeading, openReport} from '../../pages/report';
 import {expect, test} from '../../support/fixtures';
-import {createSealedCase} from '../audit/sealedCase';
+import {createSealedCase} from '../../support/sealedCase';
 
 test.beforeEach(async ({page, device, api, organisation}) => {
   await createSealedCase(api, organisation.surveyor, {photoCount: 2});

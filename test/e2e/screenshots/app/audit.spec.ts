@@ -1,4 +1,4 @@
-import {createSealedCase, tamperWithNextPull} from '../../app/audit/sealedCase';
+import {createSealedCase, tamperWithNextPull} from '../../support/sealedCase';
 import {openPhoto} from '../../pages/camera';
 import {openCase} from '../../pages/cases';
 import {fillFields, pressButton} from '../../pages/controls';

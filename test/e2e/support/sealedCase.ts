@@ -1,18 +1,18 @@
 import {randomUUID} from 'node:crypto';
 import {createCorrection, type SurveyRecord} from '@dewmark/domain';
 import type {Page} from '@playwright/test';
-import {uploadPhoto} from '../../../../src/services/api/endpoints/photos.api';
-import {pushItems} from '../../../../src/services/api/endpoints/sync.api';
-import {buildSealItem} from '../../../../src/services/sync/outboxItems';
+import {uploadPhoto} from '../../../src/services/api/endpoints/photos.api';
+import {pushItems} from '../../../src/services/api/endpoints/sync.api';
+import {buildSealItem} from '../../../src/services/sync/outboxItems';
 import {
   buildJpegBytes,
   buildPhoto,
   buildSurveyRecord,
   setReasons,
   TEST_NOW,
-} from '../../../support/builders';
-import type {TestUser} from '../../../support/organisation';
-import type {OrganisationApi} from '../../support/api';
+} from '../../support/builders';
+import type {TestUser} from '../../support/organisation';
+import type {OrganisationApi} from './api';
 
 const CORRECTION_REASON = 'Cause confirmed after the roof was inspected';
 const FIRST_VERSION_REASONS = 'Condensation on a cold wall';
