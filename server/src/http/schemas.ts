@@ -9,9 +9,7 @@ import {
 } from '@dewmark/domain';
 import {z} from 'zod';
 
-const MIN_YEAR = 1970;
-const MAX_YEAR = 2199;
-const UNSUPPORTED_DATE_MESSAGE = `Enter a year from ${MIN_YEAR} to ${MAX_YEAR}`;
+const UNSUPPORTED_DATE_MESSAGE = `Enter a year from ${RANGES.year.min} to ${RANGES.year.max}`;
 const MAX_EMAIL_LENGTH = 254;
 const DEFAULT_PAGE_SIZE = 100;
 const MAX_PAGE_SIZE = 500;
@@ -35,7 +33,7 @@ z.config({customError: describeRangeIssue});
 /** PostgreSQL has no year 0, and the day after 9999-12-31 has no four-digit year. */
 function isSupportedDate(isoText: string): boolean {
   const year = Number(isoText.slice(0, 4));
-  return year >= MIN_YEAR && year <= MAX_YEAR;
+  return year >= RANGES.year.min && year <= RANGES.year.max;
 }
 
 export function createEnumSchema<Key extends string>(labels: Readonly<Record<Key, unknown>>) {

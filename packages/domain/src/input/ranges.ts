@@ -27,6 +27,7 @@ export const RANGES = {
   pollutantConcentration: {min: 0, max: 100_000},
   durationMinutes: {min: 0, max: 525_600, isMinExclusive: true},
   correctionReasonLength: {min: 10, max: 500, isInteger: true},
+  year: {min: 1970, max: 2199, isInteger: true},
   lat: {min: -90, max: 90},
   lng: {min: -180, max: 180},
 } as const satisfies Record<string, NumberRange>;

@@ -1,10 +1,7 @@
+import {RANGES} from '../../input';
 import {LIMITS} from '../../limits';
 import {formatNumber} from '../../text';
 import {isCalendarDate, parseCalendarDate} from '../../time';
-
-/** The years that the API accepts. */
-const MIN_YEAR = 1970;
-const MAX_YEAR = 2199;
 
 /** Messages for the user by field path, such as `reason` or `workItems.0.description`. */
 export type FieldErrors = Record<string, string>;
@@ -34,7 +31,9 @@ export function checkRequiredText(
 
 function checkYear(date: Date): string | null {
   const year = date.getUTCFullYear();
-  return year < MIN_YEAR || year > MAX_YEAR ? `Enter a year from ${MIN_YEAR} to ${MAX_YEAR}` : null;
+  return year < RANGES.year.min || year > RANGES.year.max
+    ? `Enter a year from ${RANGES.year.min} to ${RANGES.year.max}`
+    : null;
 }
 
 export function checkDate(date: string | null): string | null {
