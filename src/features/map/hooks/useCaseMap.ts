@@ -25,6 +25,8 @@ import {PIN_APPEARANCES} from '../pinAppearance';
 
 /** Pins are listed for an area this many times the view's size, so that a drag reveals them. */
 const OVERSCAN_FACTOR = 2;
+/** At `MAX_ZOOM` the tiles are magnified four times, which is too coarse for a first view. */
+const MAX_FITTED_ZOOM = MAX_ZOOM - 1;
 
 export interface CaseMapProps {
   cases: readonly PinnedCase[];
@@ -38,7 +40,7 @@ export function useCaseMap({cases, size, onOpenCase}: CaseMapProps) {
   const mapRef = useRef<TileMapHandle>(null);
   // Keeps the easternmost pin clear of the zoom buttons.
   const fitArea = {...size, width: size.width - TOUCH_TARGET_SIZE};
-  const getFittedViewport = () => fitViewport(cases, fitArea, {maxZoom: MAX_ZOOM});
+  const getFittedViewport = () => fitViewport(cases, fitArea, {maxZoom: MAX_FITTED_ZOOM});
   const [viewport, setViewport] = useState(getFittedViewport);
   const [listedCases, setListedCases] = useState<PinnedCase[] | null>(null);
   const pinIndex = useMemo(() => createPinIndex(cases), [cases]);

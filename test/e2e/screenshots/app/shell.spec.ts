@@ -38,7 +38,7 @@ test('map cluster', async ({api, device, organisation, page, saveScreenshot}) =>
   await api.createCase({address: 'Flat 6, Weir Court, Millbeck, MB1 4AB', emergency: true});
   await device.signIn(organisation.surveyor);
   await device.openTab('Map');
-  await page.getByRole('button', {name: 'Zoom in', disabled: true}).waitFor();
+  await page.getByRole('button', {name: 'Zoom out', disabled: false}).waitFor();
   await page.getByRole('button', {name: /^Group of/}).click();
   await saveScreenshot('map-cluster');
 });
