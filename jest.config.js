@@ -19,6 +19,8 @@ const sharedConfig = {
 };
 
 module.exports = {
+  // The default leaves one core idle, which halves the speed on two cores.
+  maxWorkers: '100%',
   testTimeout: 90_000,
   projects: [
     {
