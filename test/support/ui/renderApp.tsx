@@ -11,6 +11,9 @@ import {createTestOrganisation} from '../organisation';
 import {createFakeAppServices} from './fakeAppServices';
 import {runAndFlush, setWindowSize} from './interactions';
 
+// A device fails on text outside `Text`, which the browser preview accepts.
+const RENDER_OPTIONS = {unstable_validateStringsRenderedWithinText: true};
+
 const sessionManagers: SessionManager[] = [];
 
 // Compiling WebAssembly takes real time, which a wait on fake timers does not allow for.
@@ -47,7 +50,7 @@ export async function createTestApp() {
     },
     async renderApp() {
       setWindowSize('phone');
-      render(<App services={services} />);
+      render(<App services={services} />, RENDER_OPTIONS);
       await runAndFlush(sessionManager.restoreSession);
     },
     /** Renders `element` in place of the app's navigator. */
@@ -56,6 +59,7 @@ export async function createTestApp() {
         <RootProviders services={services} sessionManager={sessionManager}>
           <SessionProvider session={getSession(sessionManager)}>{element}</SessionProvider>
         </RootProviders>,
+        RENDER_OPTIONS,
       );
     },
   };

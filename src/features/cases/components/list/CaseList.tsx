@@ -76,8 +76,8 @@ export function CaseList({list, selectedCaseId, onOpenCase}: CaseListProps) {
         )}
         ListHeaderComponent={
           <Stack style={styles.cell}>
-            {' '}
-            <SyncWarnings /> {!areFiltersPinned && <CaseFilters list={list} />}
+            <SyncWarnings />
+            {!areFiltersPinned && <CaseFilters list={list} />}
           </Stack>
         }
         ListEmptyComponent={
