@@ -80,7 +80,12 @@ module.exports = ({
     host: '127.0.0.1',
     port,
     hot: false,
-    client: {logging: 'warn', overlay: {errors: true, warnings: false, runtimeErrors: false}},
+    client: {
+      // Live reload connects to the page's own host, so both localhost and 127.0.0.1 work.
+      webSocketURL: 'auto://0.0.0.0:0/ws',
+      logging: 'warn',
+      overlay: {errors: true, warnings: false, runtimeErrors: false},
+    },
     static: [
       {directory: path.join(__dirname, 'public'), watch: false},
       {
