@@ -18,6 +18,8 @@ const OTHER_JOBS_PRESET: GraphileConfig.Preset = {
 const SIGNED_COPY_PRESET: GraphileConfig.Preset = {
   worker: {
     concurrentJobs: 10,
+    // A notification that arrives during `refetchDelay` is dropped, so its job waits for this poll.
+    pollInterval: 200,
     localQueue: {size: 100, refetchDelay: {durationMs: 100, threshold: 50}},
     completeJobBatchDelay: 20,
   },
