@@ -49,6 +49,16 @@ const APP_LAYER_PATTERN = {
 
 const HERMES_MESSAGE = 'Hermes does not implement this reliably.';
 
+const NON_TEXT_ELEMENT = 'JSXElement[openingElement.name.name!=/^(AppText|Caption|Text)$/]';
+
+const RAW_TEXT_RESTRICTIONS = [
+  'JSXText[value=/\\S|^ +$/]',
+  'JSXExpressionContainer > :matches(Literal, TemplateLiteral)',
+].map(childSelector => ({
+  selector: `${NON_TEXT_ELEMENT} > ${childSelector}`,
+  message: 'A device cannot render text, or a space, outside a text element.',
+}));
+
 module.exports = [
   {ignores: ['android', 'ios', 'server', 'build', 'test-results', '**/schema.d.ts']},
   // The project has no Flow code.
@@ -93,6 +103,7 @@ module.exports = [
           message: HERMES_MESSAGE,
         })),
       ],
+      'no-restricted-syntax': ['error', ...RAW_TEXT_RESTRICTIONS],
       'react-native/no-color-literals': 'error',
     },
   },

@@ -11,9 +11,6 @@ import {createTestOrganisation} from '../organisation';
 import {createFakeAppServices} from './fakeAppServices';
 import {runAndFlush, setWindowSize} from './interactions';
 
-// A device fails on text outside `Text`, which the browser preview accepts.
-const RENDER_OPTIONS = {unstable_validateStringsRenderedWithinText: true};
-
 const sessionManagers: SessionManager[] = [];
 
 // Compiling WebAssembly takes real time, which a wait on fake timers does not allow for.
@@ -50,7 +47,7 @@ export async function createTestApp() {
     },
     async renderApp() {
       setWindowSize('phone');
-      render(<App services={services} />, RENDER_OPTIONS);
+      render(<App services={services} />);
       await runAndFlush(sessionManager.restoreSession);
     },
     /** Renders `element` in place of the app's navigator. */
@@ -59,7 +56,6 @@ export async function createTestApp() {
         <RootProviders services={services} sessionManager={sessionManager}>
           <SessionProvider session={getSession(sessionManager)}>{element}</SessionProvider>
         </RootProviders>,
-        RENDER_OPTIONS,
       );
     },
   };
