@@ -34,7 +34,7 @@ export function createFakeDisk(): FakeDisk {
   const files = new Map<string, {database: Database; encryptionKey: string}>();
   const connections = new Set<SqlConnection>();
 
-  function connect(database: Database): SqlConnection {
+  function createConnection(database: Database): SqlConnection {
     let isInTransaction = false;
     const connection: SqlConnection = {
       async execute(sql, parameters) {
@@ -68,7 +68,7 @@ export function createFakeDisk(): FakeDisk {
         throw new Error('SQLITE_NOTADB: file is not a database');
       }
       files.set(name, file);
-      return connect(file.database);
+      return createConnection(file.database);
     },
     hasDatabase: async name => files.has(name),
     async deleteDatabase(name) {

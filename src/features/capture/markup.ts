@@ -1,5 +1,5 @@
 import type {MarkupShape, Photo} from '@dewmark/domain';
-import {clamp, type Point} from '../../shared/utils/geometry';
+import {clampNumber, type Point} from '../../shared/utils/geometry';
 
 export type PhotoAnnotation = Pick<Photo, 'caption' | 'markup'>;
 
@@ -10,7 +10,7 @@ const MIN_DRAG_DISTANCE = 0.02;
 const TAPPED_SHAPE_RADIUS = 0.12;
 
 function clampFraction(value: number): number {
-  return clamp(Number(value.toFixed(4)), 0, 1);
+  return clampNumber(Number(value.toFixed(4)), 0, 1);
 }
 
 export function createCoordinates(from: Point, to: Point): ShapeCoordinates {

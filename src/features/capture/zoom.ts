@@ -1,4 +1,4 @@
-import {clamp, type GestureStep, type Point, type Size} from '../../shared/utils/geometry';
+import {clampNumber, type GestureStep, type Point, type Size} from '../../shared/utils/geometry';
 
 export const MAX_ZOOM_SCALE = 5;
 
@@ -15,13 +15,13 @@ export function applyZoomStep(
   {from, to, scale: scaleFactor}: GestureStep,
   {image, container}: {image: Size; container: Size},
 ): Zoom {
-  const scale = clamp(zoom.scale * scaleFactor, 1, MAX_ZOOM_SCALE);
+  const scale = clampNumber(zoom.scale * scaleFactor, 1, MAX_ZOOM_SCALE);
   const appliedFactor = scale / zoom.scale;
   const maxX = Math.max(0, (image.width * scale - container.width) / 2);
   const maxY = Math.max(0, (image.height * scale - container.height) / 2);
   return {
     scale,
-    x: clamp(to.x - (from.x - zoom.x) * appliedFactor, -maxX, maxX),
-    y: clamp(to.y - (from.y - zoom.y) * appliedFactor, -maxY, maxY),
+    x: clampNumber(to.x - (from.x - zoom.x) * appliedFactor, -maxX, maxX),
+    y: clampNumber(to.y - (from.y - zoom.y) * appliedFactor, -maxY, maxY),
   };
 }

@@ -16,7 +16,7 @@ export interface GestureStep {
   scale: number;
 }
 
-export function clamp(value: number, min: number, max: number): number {
+export function clampNumber(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 

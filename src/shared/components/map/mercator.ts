@@ -1,5 +1,5 @@
 import type {Position} from '@dewmark/domain';
-import {clamp, type Point} from '../../utils/geometry';
+import {clampNumber, type Point} from '../../utils/geometry';
 
 export const TILE_SIZE_DP = 256;
 
@@ -17,7 +17,7 @@ export interface MapBounds {
 /** Returns the offset in dp of `position` from the north-west corner of the world at `zoom`. */
 export function projectPosition({lat, lng}: Position, zoom: number): Point {
   const worldSize = TILE_SIZE_DP * 2 ** zoom;
-  const latRadians = clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE;
+  const latRadians = clampNumber(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE;
   return {
     x: (0.5 + lng / 360) * worldSize,
     y: (0.5 - Math.asinh(Math.tan(latRadians)) / (2 * Math.PI)) * worldSize,

@@ -1,6 +1,6 @@
 import type {Position} from '@dewmark/domain';
 import type {MapViewport} from '../../../services/platform';
-import {clamp, type GestureStep, type Point, type Size} from '../../utils/geometry';
+import {clampNumber, type GestureStep, type Point, type Size} from '../../utils/geometry';
 import {
   getBoundsCenter,
   getEnclosingBounds,
@@ -22,10 +22,10 @@ interface FitOptions {
 /** Returns the nearest viewport whose centre and zoom the bundled tiles cover. */
 export function clampViewport(viewport: MapViewport): MapViewport {
   const center = {
-    lat: clamp(viewport.center.lat, MAP_BOUNDS.south, MAP_BOUNDS.north),
-    lng: clamp(viewport.center.lng, MAP_BOUNDS.west, MAP_BOUNDS.east),
+    lat: clampNumber(viewport.center.lat, MAP_BOUNDS.south, MAP_BOUNDS.north),
+    lng: clampNumber(viewport.center.lng, MAP_BOUNDS.west, MAP_BOUNDS.east),
   };
-  return {center, zoom: clamp(viewport.zoom, MIN_ZOOM, getMaxZoom(center))};
+  return {center, zoom: clampNumber(viewport.zoom, MIN_ZOOM, getMaxZoom(center))};
 }
 
 /** Returns the closest viewport that shows all `positions`, or the whole map if there are none. */
