@@ -1,4 +1,4 @@
-import {parseSealedDocument} from '@dewmark/domain';
+import {buildSealedSurvey, parseSealedDocument} from '@dewmark/domain';
 import type {Case, Survey} from '../api/types';
 import {findCopy, type StoredCopy} from '../storage/caseCopies';
 import {listCaseSeals, type ReadableSeal} from '../storage/heldSeals';
@@ -15,18 +15,7 @@ export interface CaseView {
 }
 
 function parseSealedSurvey(entry: ReadableSeal): Survey {
-  const {survey, uprn, version, author, sealedAt} = parseSealedDocument(entry.canonicalJson);
-  const {sealHash, prevSealHash} = entry;
-  return {
-    ...survey,
-    uprn,
-    version,
-    status: 'sealed',
-    createdBy: author,
-    sealHash,
-    prevSealHash,
-    sealedAt,
-  };
+  return buildSealedSurvey(parseSealedDocument(entry.canonicalJson), entry);
 }
 
 /** Returns null if the case is not on this device. */

@@ -1,3 +1,4 @@
+export * from './buildSealedSurvey';
 export * from './describeVerification';
 export * from './seal';
 export * from './types';

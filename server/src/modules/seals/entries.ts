@@ -1,8 +1,8 @@
 import {
+  buildSealedSurvey,
   type ChainEntry,
   isSealedDocument,
   parseSealedDocument,
-  type SealedDocument,
 } from '@dewmark/domain';
 import type {Cipher} from '../../crypto/cipher';
 import {parseTimestamp} from '../../db/connection';
@@ -27,23 +27,6 @@ export function convertToChainEntry(cipher: Cipher, row: SealRow, isReadable: bo
   const ciphertext = Buffer.from(encryptedCanonicalJson, 'base64');
   const plaintext = cipher.decrypt(ciphertext, buildSealLocation(row.surveyId));
   return {...entry, canonicalJson: plaintext?.toString() ?? ''};
-}
-
-export function buildSealedSurvey(
-  document: SealedDocument,
-  {sealHash, prevSealHash}: SignedEntry,
-): Survey {
-  const {survey, uprn, version, author, sealedAt} = document;
-  return {
-    ...survey,
-    uprn,
-    version,
-    status: 'sealed',
-    createdBy: author,
-    sealHash,
-    prevSealHash,
-    sealedAt,
-  };
 }
 
 /** Returns null when the entry's document is withheld or damaged. */

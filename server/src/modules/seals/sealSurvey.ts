@@ -1,4 +1,5 @@
 import {
+  buildSealedSurvey,
   buildSignatureMessage,
   computeSealHash,
   diffSurveys,
@@ -19,7 +20,7 @@ import type {Case} from '../cases/schemas';
 import type {SurveyEdit} from '../surveys/service';
 import {findSurvey, isSurveySealed, putSurvey} from '../surveys/surveyList';
 import type {Actor} from '../users/schemas';
-import {buildSealedSurvey, buildSealLocation} from './entries';
+import {buildSealLocation} from './entries';
 import {buildSealInsert} from './queries';
 import type {SignedEntry} from './schemas';
 import {
