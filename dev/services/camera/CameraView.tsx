@@ -20,19 +20,22 @@ const CANVAS_STYLE: CSSProperties = {
 };
 
 /** Shows a generated wall. A capture returns the current frame, and then the wall changes. */
-export function CameraView({ref, isTorchOn, onReady, style}: CameraViewProps) {
+export function CameraView({ref, isTorchOn, onReady, onError, style}: CameraViewProps) {
   const canvasRef = useRef<HTMLCanvasElement>(null);
   const [seed, setSeed] = useState(createSeed);
   const reportReady = useEffectEvent(() => onReady({hasTorch: true}));
+  const reportError = useEffectEvent(onError);
+
+  useEffect(() => reportReady(), []);
 
   useEffect(() => {
     const context = canvasRef.current?.getContext('2d', {willReadFrequently: true});
     if (context) {
       drawWall(context, {seed, isTorchOn});
+    } else {
+      reportError(new Error('The viewfinder canvas has no 2D context'));
     }
   }, [isTorchOn, seed]);
-
-  useEffect(() => reportReady(), []);
 
   useImperativeHandle(ref, () => ({
     async capturePhoto() {
