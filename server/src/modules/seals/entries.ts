@@ -8,7 +8,6 @@ import type {Cipher} from '../../crypto/cipher';
 import {parseTimestamp} from '../../db/connection';
 import type {Survey} from '../surveys/schemas';
 import type {SealRow} from './queries';
-import type {SignedEntry} from './schemas';
 
 export function buildSealLocation(surveyId: string): string {
   return `seals/${surveyId}`;
