@@ -26,7 +26,9 @@ test('records who changed which value, and when', async () => {
 test('records a password reset without the password', async () => {
   const {admin, surveyor} = await createTestOrganisation(server);
 
-  await admin.send('put', `/users/${surveyor.id}/password`, {body: {password: 'a-new-password'}});
+  await admin.sendRequest('put', `/users/${surveyor.id}/password`, {
+    body: {password: 'a-new-password'},
+  });
 
   expect((await getLogPage(admin)).items[0]).toMatchObject({
     detail: 'Reset the password of Sam Patel',

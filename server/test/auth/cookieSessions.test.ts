@@ -18,7 +18,7 @@ function signIn(
   username: string,
   headers: Record<string, string> = {Origin: ORIGIN},
 ) {
-  return client.send('post', '/auth/session', {
+  return client.sendRequest('post', '/auth/session', {
     body: {orgCode, username, password: PASSWORD},
     headers,
   });
@@ -30,7 +30,7 @@ async function createSignedInLead() {
   const cookie = response.headers.get('Set-Cookie')!.split(';')[0]!;
 
   function requestSession(method: 'get' | 'delete', headers?: Record<string, string>) {
-    return client.send(method, '/auth/session', {headers: {...headers, Cookie: cookie}});
+    return client.sendRequest(method, '/auth/session', {headers: {...headers, Cookie: cookie}});
   }
 
   return {...organisation, requestSession};

@@ -7,7 +7,7 @@ import {NOW, startTestServer} from '../support/server';
 const server = await startTestServer({trustedProxyCount: 1});
 
 function logIn(orgCode: string, fields: object = {}, ipAddress = '192.0.2.1') {
-  return createClient(server).send<AuthResult>('post', '/auth/login', {
+  return createClient(server).sendRequest<AuthResult>('post', '/auth/login', {
     body: {orgCode, username: 'surveyor', password: PASSWORD, ...fields},
     headers: {'X-Forwarded-For': ipAddress},
   });

@@ -37,7 +37,7 @@ test.each([
   ['deletes', '2027-01-12T22:00:00.000Z', 0],
 ])('%s a console session at %s', async (_outcome, instant, expectedCount) => {
   const {orgId, orgCode} = await createTestOrganisation(server);
-  await createClient(server).send('post', '/auth/session', {
+  await createClient(server).sendRequest('post', '/auth/session', {
     body: {orgCode, username: 'lead', password: PASSWORD},
     headers: {Origin: server.baseUrl},
   });
@@ -62,7 +62,7 @@ test.each(['queuedRecordCount', 'queuedPhotoCount'])(
   'keeps an expired session whose %s is above 0',
   async countName => {
     const {orgId, surveyor} = await createTestOrganisation(server);
-    await surveyor.pull('', {[countName]: '1'});
+    await surveyor.pullCases('', {[countName]: '1'});
 
     await pruneSessionsAt(TOKEN_EXPIRY);
 

@@ -9,7 +9,7 @@ describe('refusals', () => {
   test('answers 404 for the report of a draft', async () => {
     const {surveyor, caseId} = await createDocumentCase(server);
     const draft = buildDraftSurvey(caseId);
-    await surveyor.push(caseId, [buildDraftItem(draft)]);
+    await surveyor.pushItems(caseId, [buildDraftItem(draft)]);
 
     expect((await surveyor.get(`/surveys/${draft.id}/report`)).status).toBe(404);
   });

@@ -12,7 +12,7 @@ const server = await startTestServer();
 const otherOrganisation = await createTestOrganisation(server);
 const otherApiKey = await createApiKeyClient(server, otherOrganisation.admin);
 const revokedApiKey = await createApiKeyClient(server, otherOrganisation.admin);
-await otherOrganisation.admin.send('delete', `/api-keys/${revokedApiKey.id}`);
+await otherOrganisation.admin.sendRequest('delete', `/api-keys/${revokedApiKey.id}`);
 /** Shared by the GET operations, which change nothing. */
 const readOnlyTenant = await createTenant(server);
 const protectedOperations = OPERATIONS.filter(({roles}) => roles.length > 0);
@@ -34,7 +34,7 @@ describe.each([
   ['a revoked API key', revokedApiKey],
 ])('with %s', (_description, client) => {
   test.each(protectedOperations)('$operationId answers 401', async ({method, path}) => {
-    expect((await client.send(method, path)).status).toBe(401);
+    expect((await client.sendRequest(method, path)).status).toBe(401);
   });
 });
 
@@ -44,7 +44,7 @@ describe('with the wrong role', () => {
       ALL_ROLES.filter(role => !operation.roles.includes(role)).map(role => ({...operation, role})),
     ),
   )('$operationId answers 403 to $role', async ({method, path, role}) => {
-    expect(await otherOrganisation[role].send(method, path)).toMatchObject({
+    expect(await otherOrganisation[role].sendRequest(method, path)).toMatchObject({
       status: 403,
       body: {code: 'forbidden'},
     });
@@ -59,7 +59,7 @@ describe('with an API key that lacks the scope', () => {
       listOtherScopes(scope),
     );
 
-    expect(await apiKey.send(method, path)).toMatchObject({
+    expect(await apiKey.sendRequest(method, path)).toMatchObject({
       status: 403,
       body: {code: 'insufficient_scope'},
     });

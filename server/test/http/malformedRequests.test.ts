@@ -44,7 +44,7 @@ describe.each(OPERATIONS.filter(({hasJsonBody}) => hasJsonBody))(
   '$operationId',
   ({method, path}) => {
     test('answers 400 to truncated JSON', async () => {
-      const response = await admin.send(method, path.replace(/\{\w+\}/g, admin.id), {
+      const response = await admin.sendRequest(method, path.replace(/\{\w+\}/g, admin.id), {
         body: Buffer.from('{"a":'),
       });
 
@@ -52,7 +52,9 @@ describe.each(OPERATIONS.filter(({hasJsonBody}) => hasJsonBody))(
     });
 
     test('names the body when it is not an object', async () => {
-      const response = await admin.send(method, path.replace(/\{\w+\}/g, admin.id), {body: []});
+      const response = await admin.sendRequest(method, path.replace(/\{\w+\}/g, admin.id), {
+        body: [],
+      });
 
       expect(response).toMatchObject({status: 422, body: {errors: [{field: 'body'}]}});
     });
@@ -62,14 +64,14 @@ describe.each(OPERATIONS.filter(({hasJsonBody}) => hasJsonBody))(
 test.each(listParameters('path'))(
   '$operationId answers 422 to a NUL in $name',
   async ({method, path}) => {
-    expect((await admin.send(method, path.replace(/\{\w+\}/g, '%00'))).status).toBe(422);
+    expect((await admin.sendRequest(method, path.replace(/\{\w+\}/g, '%00'))).status).toBe(422);
   },
 );
 
 test.each(listParameters('query'))(
   '$operationId survives a NUL in the query parameter $name',
   async ({method, path, name}) => {
-    const response = await admin.send(method, path.replace(/\{\w+\}/g, admin.id), {
+    const response = await admin.sendRequest(method, path.replace(/\{\w+\}/g, admin.id), {
       query: {[name]: 'a\u0000'},
     });
 
@@ -94,7 +96,7 @@ test('names each field of a push that has the wrong type', async () => {
 });
 
 test('names Content-Type when a body is not JSON', async () => {
-  const response = await admin.send('post', '/cases', {
+  const response = await admin.sendRequest('post', '/cases', {
     headers: {'Content-Type': 'text/plain'},
     body: Buffer.from('uprn=1'),
   });

@@ -25,7 +25,7 @@ export async function createTenant(server: TestServer) {
     {uprn: UPRN, address: ADDRESS, lat: null, lng: null},
   ]);
   const apiKey = await createApiKeyClient(server, admin);
-  await admin.send('put', '/webhook', {body: {url: `${server.baseUrl}/receivers/${orgId}`}});
+  await admin.sendRequest('put', '/webhook', {body: {url: `${server.baseUrl}/receivers/${orgId}`}});
   const delivery = await admin.post<WebhookDelivery>('/webhook/test');
 
   /** The value of a path parameter, by the segment before it. */
@@ -70,5 +70,5 @@ export function sendFixtureRequest(
     /([\w-]+)\/\{\w+\}/g,
     (_match, segment: string) => `${segment}/${tenant.pathValues[segment]}`,
   );
-  return client.send(method, resolvedPath, REQUEST_FIXTURES[operationId]?.(tenant));
+  return client.sendRequest(method, resolvedPath, REQUEST_FIXTURES[operationId]?.(tenant));
 }

@@ -34,7 +34,7 @@ function buildWorkbookWithStrayCell(rowNumber: number, columnNumber: number): Pr
 
 function previewWithContentType(contentType: string, body = Buffer.from(CLEAN_CSV)) {
   const headers = {'Content-Type': contentType};
-  return lead.send<ImportPreview>('post', '/properties/imports/preview', {body, headers});
+  return lead.sendRequest<ImportPreview>('post', '/properties/imports/preview', {body, headers});
 }
 
 test.each<[string, string | Buffer]>([

@@ -20,7 +20,7 @@ export async function createImportClient(server: TestServer, collection: 'proper
   const {lead} = organisation;
 
   function postFile<Body>(subpath: string, content: FileContent, query?: Query) {
-    return lead.send<Body>('post', `/${collection}/imports${subpath}`, {
+    return lead.sendRequest<Body>('post', `/${collection}/imports${subpath}`, {
       body: buildFile(content),
       headers: {'Content-Type': 'application/octet-stream'},
       query,

@@ -47,8 +47,8 @@ test('records the latest use', async () => {
 test('logs the creation, and a repeated revocation once', async () => {
   const {admin, apiKey} = await createOrganisationWithKey();
 
-  await admin.send('delete', `/api-keys/${apiKey.id}`);
-  await admin.send('delete', `/api-keys/${apiKey.id}`);
+  await admin.sendRequest('delete', `/api-keys/${apiKey.id}`);
+  await admin.sendRequest('delete', `/api-keys/${apiKey.id}`);
 
   const {body} = await admin.get<AdminLogPage>('/admin-log', {limit: '2'});
   expect(body.items.map(({detail}) => detail)).toEqual([

@@ -58,7 +58,7 @@ describe('an export', () => {
       sender: {id: 'TESTHOMES', qualifier: 'ZZZ'},
       recipient: {id: '5012345678900', qualifier: '14'},
     };
-    await admin.send('put', '/settings/edi', {body});
+    await admin.sendRequest('put', '/settings/edi', {body});
 
     const segments = await sealAndExport(admin, buildFinalisedSurvey(caseId));
 
@@ -115,7 +115,7 @@ test.each(['', 'A+B', 'A'.repeat(36)])('refuses the party id %j', async id => {
   const {admin} = await createAssignedCase(server);
   const body = {sender: {id, qualifier: 'ZZZ'}, recipient: {id: 'B', qualifier: 'ZZZ'}};
 
-  const response = await admin.send('put', '/settings/edi', {body});
+  const response = await admin.sendRequest('put', '/settings/edi', {body});
 
   expect(response.body.errors).toMatchObject([{field: 'sender.id'}]);
 });

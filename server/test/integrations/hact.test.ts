@@ -77,7 +77,7 @@ describe('an inbound RaiseRepair', () => {
 
   test('is an emergency when it has the organisation’s emergency priority', async () => {
     const {admin} = await createTestOrganisation(server);
-    await admin.send('put', '/settings/hact', {body: CUSTOM_CODES});
+    await admin.sendRequest('put', '/settings/hact', {body: CUSTOM_CODES});
 
     expect((await admin.post<Case>('/hact/raise-repair', MESSAGE)).body.emergency).toBe(true);
   });
@@ -147,7 +147,7 @@ describe('an outbound RaiseRepair', () => {
 
   test('describes a work item with the organisation’s codes', async () => {
     const {admin, exportMessages} = await createCaseWithWork();
-    await admin.send('put', '/settings/hact', {body: CUSTOM_CODES});
+    await admin.sendRequest('put', '/settings/hact', {body: CUSTOM_CODES});
 
     expect(await exportMessages()).toMatchObject([
       {
@@ -236,7 +236,7 @@ describe('an AssetList', () => {
 test('refuses an emergency priority that other work shares', async () => {
   const {admin} = await createTestOrganisation(server);
 
-  const {body} = await admin.send('put', '/settings/hact', {
+  const {body} = await admin.sendRequest('put', '/settings/hact', {
     body: {...CUSTOM_CODES, safety: CUSTOM_CODES.emergency},
   });
 

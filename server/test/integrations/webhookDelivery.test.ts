@@ -219,7 +219,7 @@ describe('the endpoint', () => {
     const {admin, lead, collectEvents} = await createSubscriber(server);
     await lead.createCase();
 
-    await admin.send('delete', '/webhook');
+    await admin.sendRequest('delete', '/webhook');
 
     expect(await collectEvents()).toEqual([]);
   });
@@ -227,7 +227,7 @@ describe('the endpoint', () => {
   test('refuses text that is not a URL', async () => {
     const {admin} = await createTestOrganisation(server);
 
-    const {body} = await admin.send('put', '/webhook', {body: {url: 'our housing system'}});
+    const {body} = await admin.sendRequest('put', '/webhook', {body: {url: 'our housing system'}});
 
     expect(body.errors).toEqual([{field: 'url', message: 'The address must start with https://'}]);
   });

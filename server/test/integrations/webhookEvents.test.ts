@@ -58,8 +58,8 @@ describe('a change', () => {
     const {surveyor, caseId, collectEvents} = await createSubscriber(server);
     const item = buildSealItem(buildFinalisedSurvey(caseId));
 
-    const {body} = await surveyor.push(caseId, [item], {chainHead: null});
-    await surveyor.push(caseId, [item], {chainHead: null});
+    const {body} = await surveyor.pushItems(caseId, [item], {chainHead: null});
+    await surveyor.pushItems(caseId, [item], {chainHead: null});
 
     const {surveyId, sealHash} = body.case!.chain[0]!;
     expect((await collectEvents()).map(({type, data}) => [type, data])).toEqual([

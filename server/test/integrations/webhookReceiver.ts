@@ -29,9 +29,9 @@ export async function startReceiver(statuses: number[] = [], headers: Record<str
 /** Returns the secret. The endpoint is removed after the test, since its port may be reused. */
 export async function setEndpoint(admin: Client, url: string): Promise<string> {
   onTestFinished(async () => {
-    await admin.send('delete', '/webhook');
+    await admin.sendRequest('delete', '/webhook');
   });
-  return requireSuccess(await admin.send<{secret: string}>('put', '/webhook', {body: {url}}))
+  return requireSuccess(await admin.sendRequest<{secret: string}>('put', '/webhook', {body: {url}}))
     .secret;
 }
 

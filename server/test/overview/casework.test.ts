@@ -36,7 +36,7 @@ describe('survey state', () => {
   test('shows a draft', async () => {
     const {lead, surveyor, caseId} = await createAssignedCase(server);
 
-    await surveyor.push(caseId, [buildDraftItem(buildDraftSurvey(caseId))]);
+    await surveyor.pushItems(caseId, [buildDraftItem(buildDraftSurvey(caseId))]);
 
     expect(await listCaseRows(lead)).toMatchObject([
       {hasDraft: true, sealedVersion: null, reviewState: null},

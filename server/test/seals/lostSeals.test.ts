@@ -16,7 +16,7 @@ async function loseSeal() {
   await deleteSeal(server, lostSeal);
   server.setTime('2027-01-13T10:00:00.000Z');
   const returnSeal = (entry: ChainEntry = lostSeal, record = survey) =>
-    fixture.lead.push(fixture.caseId, [{...buildSealItem(record), lostSeal: entry}]);
+    fixture.lead.pushItems(fixture.caseId, [{...buildSealItem(record), lostSeal: entry}]);
   return {...fixture, survey, lostSeal, returnSeal};
 }
 

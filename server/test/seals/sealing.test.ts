@@ -104,9 +104,9 @@ describe('a seal', () => {
   test('holds what the surveyor reviewed and audits the draft value that it omits', async () => {
     const {lead, surveyor, caseId} = await createAssignedCase(server);
     const draft = buildDraftSurvey(caseId);
-    await lead.push(caseId, [buildDraftItem(renameRooms(draft, 'Nursery'))]);
+    await lead.pushItems(caseId, [buildDraftItem(renameRooms(draft, 'Nursery'))]);
 
-    await surveyor.push(caseId, [buildSealItem({...draft, finalisedAt: VISITED_AT}, draft)]);
+    await surveyor.pushItems(caseId, [buildSealItem({...draft, finalisedAt: VISITED_AT}, draft)]);
 
     const {surveys, auditEvents} = await surveyor.getCase(caseId);
     expect(surveys).toMatchObject([{status: 'sealed', rooms: [{name: 'Bedroom'}]}]);
@@ -121,10 +121,10 @@ describe('retries', () => {
   test('a retry after a lost response gives the same seal and no second entry', async () => {
     const {surveyor, caseId} = await createAssignedCase(server);
     const item = buildSealItem(buildFinalisedSurvey(caseId));
-    const lostResponse = await surveyor.push(caseId, [item]);
+    const lostResponse = await surveyor.pushItems(caseId, [item]);
     server.setTime('2027-01-12T10:30:00.000Z');
 
-    const retry = await surveyor.push(caseId, [item]);
+    const retry = await surveyor.pushItems(caseId, [item]);
 
     expect(retry.body).toEqual(lostResponse.body);
     expect(retry.body.case?.chain).toHaveLength(1);
@@ -159,7 +159,7 @@ describe('two cases at one property', () => {
     const {surveyor, secondSurveyor, caseId} = await createAssignedCase(server);
     const otherCase = await secondSurveyor.createCase();
     const first = await surveyor.sealSurvey(buildFinalisedSurvey(caseId));
-    const {cursor} = await surveyor.pull();
+    const {cursor} = await surveyor.pullCases();
     const second = await secondSurveyor.sealSurvey(buildFinalisedSurvey(otherCase.id));
     return {surveyor, caseId, cursor, first, second};
   }
@@ -180,7 +180,7 @@ describe('two cases at one property', () => {
   test('are both revised by a seal on either', async () => {
     const {surveyor, caseId, cursor, first, second} = await createInterleavedSeals();
 
-    const {cases} = await surveyor.pull(cursor);
+    const {cases} = await surveyor.pullCases(cursor);
 
     expect(cases).toMatchObject([{id: caseId, chain: [first, {...second, canonicalJson: null}]}]);
   });

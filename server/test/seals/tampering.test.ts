@@ -105,7 +105,9 @@ test('still pulls the other versions when one ciphertext is damaged', async () =
 
   await updateSeal(entries[1], {encryptedCanonicalJson: Buffer.from('damaged')});
 
-  expect((await surveyor.pull()).cases).toMatchObject([{surveys: [{version: 1}, {version: 3}]}]);
+  expect((await surveyor.pullCases()).cases).toMatchObject([
+    {surveys: [{version: 1}, {version: 3}]},
+  ]);
 });
 
 test('does not seal a survey again over its damaged ciphertext', async () => {
@@ -198,7 +200,7 @@ test('still pulls a case whose seal decrypts to something other than a sealed do
   const encryptedCanonicalJson = cipher.encrypt('not JSON', buildSealLocation(entries[2].surveyId));
   await updateSeal(entries[2], {encryptedCanonicalJson});
 
-  const {cases} = await surveyor.pull();
+  const {cases} = await surveyor.pullCases();
 
   expect(cases).toMatchObject([{surveys: [{version: 1}, {version: 2}]}]);
 });

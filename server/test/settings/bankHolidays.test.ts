@@ -30,16 +30,16 @@ test('restores an England and Wales bank holiday without confirmation', async ()
 
   await changeHolidays(admin, {addedDates: ['2027-05-03']});
 
-  expect((await admin.pull()).organisation.bankHolidays).toContain('2027-05-03');
+  expect((await admin.pullCases()).organisation.bankHolidays).toContain('2027-05-03');
 });
 
 test('sends the moved due date to the assignee’s next pull', async () => {
   const {admin, surveyor} = await createAssignedCase(server);
-  const {cursor} = await surveyor.pull();
+  const {cursor} = await surveyor.pullCases();
 
   await changeHolidays(admin, EXTRA_HOLIDAY);
 
-  const {cases} = await surveyor.pull(cursor);
+  const {cases} = await surveyor.pullCases(cursor);
   expect(cases).toMatchObject([{milestones: [{dueAt: '2027-01-19T23:59:59.999Z'}]}]);
 });
 

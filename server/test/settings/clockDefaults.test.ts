@@ -7,7 +7,7 @@ import {startTestServer} from '../support/server';
 const server = await startTestServer();
 
 function putClockDefaults(client: Client, fields: object) {
-  return client.send('put', '/settings/clock-defaults', {
+  return client.sendRequest('put', '/settings/clock-defaults', {
     body: {...STATUTORY_CLOCK_DEFAULTS, ...fields},
   });
 }

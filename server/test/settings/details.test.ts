@@ -18,9 +18,9 @@ describe('the organisation’s details', () => {
   test('reach a device at its next pull', async () => {
     const {admin, surveyor} = await createTestOrganisation(server);
 
-    await admin.send('put', '/settings/details', {body: DETAILS});
+    await admin.sendRequest('put', '/settings/details', {body: DETAILS});
 
-    expect((await surveyor.pull()).organisation).toMatchObject(DETAILS);
+    expect((await surveyor.pullCases()).organisation).toMatchObject(DETAILS);
   });
 
   test.each([
@@ -30,7 +30,9 @@ describe('the organisation’s details', () => {
   ])('are refused with an invalid $field', async ({field, fields}) => {
     const {admin} = await createTestOrganisation(server);
 
-    const response = await admin.send('put', '/settings/details', {body: {...DETAILS, ...fields}});
+    const response = await admin.sendRequest('put', '/settings/details', {
+      body: {...DETAILS, ...fields},
+    });
 
     expect(response.body.errors).toMatchObject([{field}]);
   });
@@ -39,7 +41,7 @@ describe('the organisation’s details', () => {
 describe('the first-run checklist', () => {
   test('reports the steps that are done', async () => {
     const {admin} = await createTestOrganisation(server);
-    await admin.send('put', '/settings/details', {body: DETAILS});
+    await admin.sendRequest('put', '/settings/details', {body: DETAILS});
 
     expect((await admin.get('/setup')).body).toEqual({
       hasContactDetails: true,

@@ -36,7 +36,7 @@ test('gives a client the endpoints of the provider', async () => {
 test('answers sso_not_configured after single sign-on is turned off', async () => {
   const {orgCode, admin} = await createSsoOrganisation(server);
 
-  await admin.send('delete', '/settings/sso');
+  await admin.sendRequest('delete', '/settings/sso');
 
   const response = await anonymousClient.get('/auth/sso/provider', {orgCode});
   expect(response.body).toMatchObject({status: 404, code: 'sso_not_configured'});
@@ -46,7 +46,7 @@ test('accepts the address of the discovery document as the issuer', async () => 
   const {admin} = await createTestOrganisation(server);
   const {issuer, clientId} = (await startIdentityProvider()).settings;
 
-  await admin.send('put', '/settings/sso', {
+  await admin.sendRequest('put', '/settings/sso', {
     body: {issuer: `${issuer}/.well-known/openid-configuration`, clientId},
   });
 
@@ -61,7 +61,7 @@ test.each([
   const {admin} = await createTestOrganisation(server);
   const body = {issuer: await serveMetadata(metadata), clientId: 'dewmark'};
 
-  const response = await admin.send('put', '/settings/sso', {body});
+  const response = await admin.sendRequest('put', '/settings/sso', {body});
 
   expect(response.body).toMatchObject({status: 422, errors: [{field: 'issuer'}]});
 });
@@ -69,7 +69,7 @@ test.each([
 test('refuses an issuer that is not a URL', async () => {
   const {admin} = await createTestOrganisation(server);
 
-  const response = await admin.send('put', '/settings/sso', {
+  const response = await admin.sendRequest('put', '/settings/sso', {
     body: {issuer: 'our provider', clientId: 'dewmark'},
   });
 
@@ -95,7 +95,7 @@ test('keeps the client secret when the same client is saved without one', async 
     clientSecret: 'client-secret',
   });
 
-  await admin.send('put', '/settings/sso', {body: {...provider.settings, clientSecret: ''}});
+  await admin.sendRequest('put', '/settings/sso', {body: {...provider.settings, clientSecret: ''}});
 
   expect((await logIn(await provider.authorize())).status).toBe(200);
 });
@@ -103,7 +103,7 @@ test('keeps the client secret when the same client is saved without one', async 
 test('drops the client secret when the issuer changes', async () => {
   const {admin} = await createSsoOrganisation(server, {clientSecret: 'client-secret'});
 
-  await admin.send('put', '/settings/sso', {body: (await startIdentityProvider()).settings});
+  await admin.sendRequest('put', '/settings/sso', {body: (await startIdentityProvider()).settings});
 
   const response = await admin.get('/settings/sso');
   expect(response.body).toMatchObject({provider: {hasClientSecret: false}});

@@ -53,7 +53,7 @@ describe('the authorisation code', () => {
     const {provider, logIn} = await createSsoOrganisation(server);
     await logIn(await provider.authorize());
     const {admin, orgCode} = await createTestOrganisation(server);
-    await admin.send('put', '/settings/sso', {body: provider.settings});
+    await admin.sendRequest('put', '/settings/sso', {body: provider.settings});
 
     const response = await logIn({...(await provider.authorize()), orgCode});
 
@@ -136,7 +136,7 @@ describe('the account', () => {
     const {provider: newProvider} = await createSsoOrganisation(server);
     newProvider.accounts[0]!.email = 'nobody@homes.example';
 
-    await admin.send('put', '/settings/sso', {body: newProvider.settings});
+    await admin.sendRequest('put', '/settings/sso', {body: newProvider.settings});
 
     expect((await logIn(await newProvider.authorize())).body.code).toBe('sso_user_not_found');
   });

@@ -31,7 +31,7 @@ export function createClient(
   server: {baseUrl: string},
   getAccessToken?: () => string | Promise<string>,
 ) {
-  async function send<Body = unknown>(
+  async function sendRequest<Body = unknown>(
     method: string,
     path: string,
     {body, headers, query}: RequestOptions = {},
@@ -53,26 +53,28 @@ export function createClient(
   }
 
   const get = <Body = unknown>(path: string, query?: Record<string, string>) =>
-    send<Body>('get', path, {query});
-  const post = <Body = unknown>(path: string, body?: unknown) => send<Body>('post', path, {body});
-  const patch = <Body = unknown>(path: string, body: unknown) => send<Body>('patch', path, {body});
+    sendRequest<Body>('get', path, {query});
+  const post = <Body = unknown>(path: string, body?: unknown) =>
+    sendRequest<Body>('post', path, {body});
+  const patch = <Body = unknown>(path: string, body: unknown) =>
+    sendRequest<Body>('patch', path, {body});
 
-  function push(caseId: string, items: object[], fields: Partial<PushRequest> = {}) {
+  function pushItems(caseId: string, items: object[], fields: Partial<PushRequest> = {}) {
     return post<PushResult>('/sync/push', {caseId, items, ...fields});
   }
 
   function pushSeal(survey: SurveyRecord, chainHead: string | null = null) {
-    return push(survey.caseId, [buildSealItem(survey)], {chainHead});
+    return pushItems(survey.caseId, [buildSealItem(survey)], {chainHead});
   }
 
   function uploadPhoto(caseId: string, photo: Photo, bytes: Buffer = PHOTO_BYTES) {
     const headers = {'Content-Type': photo.contentType, 'X-Content-SHA256': photo.sha256};
-    return send('put', `/photos/${photo.id}`, {query: {caseId}, headers, body: bytes});
+    return sendRequest('put', `/photos/${photo.id}`, {query: {caseId}, headers, body: bytes});
   }
 
   // The functions below are for set-up: each returns the body, and throws on an error status.
 
-  async function pull(since = '', query: Record<string, string> = {}): Promise<PullResult> {
+  async function pullCases(since = '', query: Record<string, string> = {}): Promise<PullResult> {
     return requireSuccess(await get<PullResult>('/sync/pull', {since, ...query}));
   }
 
@@ -93,14 +95,14 @@ export function createClient(
   }
 
   return {
-    send,
+    sendRequest,
     get,
     post,
     patch,
-    push,
+    pushItems,
     pushSeal,
     uploadPhoto,
-    pull,
+    pullCases,
     createCase,
     getCase,
     sealSurvey,

@@ -104,7 +104,7 @@ export async function createSsoOrganisation(server: TestServer, options?: Provid
   const organisation = await createTestOrganisation(server);
   const {admin, surveyor, orgCode} = organisation;
   const provider = await startIdentityProvider(options);
-  requireSuccess(await admin.send('put', '/settings/sso', {body: provider.settings}));
+  requireSuccess(await admin.sendRequest('put', '/settings/sso', {body: provider.settings}));
   requireSuccess(await admin.patch(`/users/${surveyor.id}`, {ssoEmail: 'sam@homes.example'}));
 
   function logIn(authorization: object) {

@@ -7,9 +7,9 @@ export async function pushUntilSealed(
   caseId: string,
   item: {entityId: string},
 ): Promise<ChainEntry> {
-  let response = await client.push(caseId, [item]);
+  let response = await client.pushItems(caseId, [item]);
   while (response.body.code === 'chain_head_changed') {
-    response = await client.push(caseId, [item], {chainHead: response.body.chainHead});
+    response = await client.pushItems(caseId, [item], {chainHead: response.body.chainHead});
   }
   return requireSuccess(response).case!.chain.find(entry => entry.surveyId === item.entityId)!;
 }

@@ -15,7 +15,7 @@ const server = await startTestServer();
 async function createCaseWithDraft() {
   const fixture = await createAssignedCase(server);
   const draft = buildDraftSurvey(fixture.caseId);
-  await fixture.surveyor.push(fixture.caseId, [buildDraftItem(draft)]);
+  await fixture.surveyor.pushItems(fixture.caseId, [buildDraftItem(draft)]);
   return {...fixture, draft};
 }
 
@@ -23,7 +23,9 @@ test('rejects an edit to a sealed survey with 409', async () => {
   const {surveyor, caseId, draft} = await createCaseWithDraft();
   await surveyor.sealSurvey({...draft, finalisedAt: VISITED_AT});
 
-  const response = await surveyor.push(caseId, [buildDraftItem(renameRooms(draft, 'Hall'), draft)]);
+  const response = await surveyor.pushItems(caseId, [
+    buildDraftItem(renameRooms(draft, 'Hall'), draft),
+  ]);
 
   expect(response).toMatchObject({status: 409, body: {code: 'survey_already_sealed'}});
 });
@@ -37,7 +39,7 @@ test('ignores seal fields, author and version in a record', async () => {
     createdBy: {id: lead.id},
   };
 
-  const {body} = await surveyor.push(caseId, [
+  const {body} = await surveyor.pushItems(caseId, [
     buildDraftItem({...buildDraftSurvey(caseId), ...serverFields}),
   ]);
 
@@ -55,7 +57,7 @@ test('marks a case with a draft as investigating', async () => {
 test('keeps the rooms that two devices add at the same time', async () => {
   const {surveyor, caseId, draft} = await createCaseWithDraft();
   const addRoom = (name: string) =>
-    surveyor.push(caseId, [
+    surveyor.pushItems(caseId, [
       buildDraftItem({...draft, rooms: [...draft.rooms, buildRoom(name)]}, draft),
     ]);
 
@@ -67,9 +69,9 @@ test('keeps the rooms that two devices add at the same time', async () => {
 
 test('keeps the later of two edits to one field and audits the other', async () => {
   const {surveyor, caseId, draft} = await createCaseWithDraft();
-  await surveyor.push(caseId, [buildDraftItem(renameRooms(draft, 'Nursery'), draft)]);
+  await surveyor.pushItems(caseId, [buildDraftItem(renameRooms(draft, 'Nursery'), draft)]);
 
-  const {body} = await surveyor.push(caseId, [
+  const {body} = await surveyor.pushItems(caseId, [
     buildDraftItem(renameRooms(draft, 'Box room'), draft),
   ]);
 
@@ -83,7 +85,7 @@ test('keeps the later of two edits to one field and audits the other', async () 
 test('keeps the values of a discarded draft in the audit log', async () => {
   const {surveyor, caseId, draft} = await createCaseWithDraft();
 
-  await surveyor.push(caseId, [buildDeleteItem(draft)]);
+  await surveyor.pushItems(caseId, [buildDeleteItem(draft)]);
 
   const {surveys, auditEvents} = await surveyor.getCase(caseId);
   expect(surveys).toEqual([]);
@@ -98,9 +100,9 @@ test.each(['edit', 'delete'] as const)(
       edit: buildDraftItem(renameRooms(draft, 'Nursery'), draft),
       delete: buildDeleteItem(draft),
     };
-    await surveyor.push(caseId, [items[firstName]]);
+    await surveyor.pushItems(caseId, [items[firstName]]);
 
-    await surveyor.push(caseId, Object.values(items));
+    await surveyor.pushItems(caseId, Object.values(items));
 
     expect((await surveyor.getCase(caseId)).surveys).toMatchObject([{rooms: [{name: 'Nursery'}]}]);
   },
@@ -110,7 +112,7 @@ test('never deletes a sealed survey', async () => {
   const {surveyor, caseId, draft} = await createCaseWithDraft();
   await surveyor.sealSurvey({...draft, finalisedAt: VISITED_AT});
 
-  const {body} = await surveyor.push(caseId, [buildDeleteItem(draft)]);
+  const {body} = await surveyor.pushItems(caseId, [buildDeleteItem(draft)]);
 
   expect(body.case?.surveys).toMatchObject([{status: 'sealed'}]);
 });
@@ -118,7 +120,7 @@ test('never deletes a sealed survey', async () => {
 test('accepts the deletion of a draft that it never received', async () => {
   const {surveyor, caseId} = await createAssignedCase(server);
 
-  expect((await surveyor.push(caseId, [buildDeleteItem(buildDraftSurvey(caseId))])).status).toBe(
-    200,
-  );
+  expect(
+    (await surveyor.pushItems(caseId, [buildDeleteItem(buildDraftSurvey(caseId))])).status,
+  ).toBe(200);
 });

@@ -39,16 +39,16 @@ test('rejects a cursor that it did not issue', async () => {
 test('tells a surveyor nothing about a case that was never theirs', async () => {
   const {secondSurveyor} = await createAssignedCase(server);
 
-  expect(await secondSurveyor.pull()).toMatchObject({cases: [], removedCaseIds: []});
+  expect(await secondSurveyor.pullCases()).toMatchObject({cases: [], removedCaseIds: []});
 });
 
 test('returns only the cases that changed after the cursor', async () => {
   const {lead, caseId} = await createAssignedCase(server);
   await lead.createCase({uprn: '2'});
-  const {cursor} = await lead.pull();
+  const {cursor} = await lead.pullCases();
   await lead.patch(`/cases/${caseId}`, {tenantName: 'Amina'});
 
-  expect(await lead.pull(cursor)).toMatchObject({cases: [{id: caseId}], isReset: false});
+  expect(await lead.pullCases(cursor)).toMatchObject({cases: [{id: caseId}], isReset: false});
 });
 
 test.each([
@@ -57,7 +57,7 @@ test.each([
 ])('answers Accept-Encoding %s with Content-Encoding %s', async (accepted, expectedEncoding) => {
   const {surveyor, caseId} = await createAssignedCase(server);
 
-  const response = await surveyor.send('get', '/sync/pull', {
+  const response = await surveyor.sendRequest('get', '/sync/pull', {
     headers: {'Accept-Encoding': accepted},
   });
 
@@ -69,8 +69,8 @@ test('pages through every case once', async () => {
   const {lead} = await createTestOrganisation(server);
   await Promise.all(['1', '2', '3'].map(uprn => lead.createCase({uprn})));
 
-  const firstPage = await lead.pull('', {limit: '2'});
-  const lastPage = await lead.pull(firstPage.cursor, {limit: '2'});
+  const firstPage = await lead.pullCases('', {limit: '2'});
+  const lastPage = await lead.pullCases(firstPage.cursor, {limit: '2'});
 
   expect([firstPage.hasMore, lastPage.hasMore]).toEqual([true, false]);
   expect([...firstPage.cases, ...lastPage.cases].map(({uprn}) => uprn).sort()).toEqual([
@@ -82,34 +82,37 @@ test('pages through every case once', async () => {
 
 test('delivers a transaction that commits after a later one, with a pull between', async () => {
   const {lead, caseId} = await createAssignedCase(server);
-  const {cursor} = await lead.pull();
+  const {cursor} = await lead.pullCases();
   const unlockCaseRow = await lockCaseRow(caseId);
   const firstTransaction = lead.patch(`/cases/${caseId}`, {tenantName: 'First'});
   await expect.poll(countBlockedTransactions, {timeout: 30_000}).toBe(1);
 
   await lead.createCase({uprn: '2', tenantName: 'Second'});
-  const pullBetween = await lead.pull(cursor);
+  const pullBetween = await lead.pullCases(cursor);
   await unlockCaseRow();
   await firstTransaction;
 
   expect(pullBetween.cases).toMatchObject([{tenantName: 'Second'}]);
-  expect((await lead.pull(pullBetween.cursor)).cases).toMatchObject([{tenantName: 'First'}]);
+  expect((await lead.pullCases(pullBetween.cursor)).cases).toMatchObject([{tenantName: 'First'}]);
 });
 
 test('starts again when the user’s role has changed', async () => {
   const {admin, secondSurveyor, caseId} = await createAssignedCase(server);
-  const {cursor} = await secondSurveyor.pull();
+  const {cursor} = await secondSurveyor.pullCases();
   await admin.patch(`/users/${secondSurveyor.id}`, {role: 'lead'});
 
-  expect(await secondSurveyor.pull(cursor)).toMatchObject({isReset: true, cases: [{id: caseId}]});
+  expect(await secondSurveyor.pullCases(cursor)).toMatchObject({
+    isReset: true,
+    cases: [{id: caseId}],
+  });
 });
 
 test('starts again when the epoch has been rotated', async () => {
   const {surveyor, caseId} = await createAssignedCase(server);
-  const {cursor} = await surveyor.pull();
+  const {cursor} = await surveyor.pullCases();
   await rotateEpochs(database);
 
-  expect(await surveyor.pull(cursor)).toMatchObject({
+  expect(await surveyor.pullCases(cursor)).toMatchObject({
     isReset: true,
     epochStartRevision: 1,
     cases: [{id: caseId}],
@@ -118,25 +121,25 @@ test('starts again when the epoch has been rotated', async () => {
 
 test('leaves a case closed over 90 days ago out of a full pull', async () => {
   const {lead, caseId} = await createAssignedCase(server);
-  await lead.push(caseId, [buildClosureItem()]);
+  await lead.pushItems(caseId, [buildClosureItem()]);
   server.setTime(AFTER_91_DAYS);
 
-  expect((await lead.pull()).cases).toEqual([]);
+  expect((await lead.pullCases()).cases).toEqual([]);
 });
 
 test('sends a closure over 90 days old to a device that holds the open case', async () => {
   const {lead, caseId} = await createAssignedCase(server);
-  const {cursor} = await lead.pull();
-  await lead.push(caseId, [buildClosureItem()]);
+  const {cursor} = await lead.pullCases();
+  await lead.pushItems(caseId, [buildClosureItem()]);
   server.setTime(AFTER_91_DAYS);
 
-  expect((await lead.pull(cursor)).cases).toMatchObject([{status: 'closed'}]);
+  expect((await lead.pullCases(cursor)).cases).toMatchObject([{status: 'closed'}]);
 });
 
 test('records the time and the queued counts on the session', async () => {
   const {surveyor} = await createTestOrganisation(server);
 
-  await surveyor.pull('', {queuedRecordCount: '1', queuedPhotoCount: '2'});
+  await surveyor.pullCases('', {queuedRecordCount: '1', queuedPhotoCount: '2'});
 
   const sessions = await database
     .selectFrom('sessions')

@@ -21,7 +21,7 @@ describe('refusals', () => {
     const draft = buildDraftSurvey(caseId);
     const item = buildDraftItem({...draft, context: {...draft.context, occupantCount: 21}});
 
-    const response = await surveyor.push(caseId, [buildEventItem(), item]);
+    const response = await surveyor.pushItems(caseId, [buildEventItem(), item]);
 
     expect(response).toMatchObject({
       status: 422,
@@ -37,7 +37,7 @@ describe('refusals', () => {
       reason: 'Reported twice',
     });
 
-    const response = await surveyor.push(caseId, [buildEventItem(), leadOnlyItem]);
+    const response = await surveyor.pushItems(caseId, [buildEventItem(), leadOnlyItem]);
 
     expect(response).toMatchObject({status: 403, body: {itemId: leadOnlyItem.id}});
     expect((await surveyor.getCase(caseId)).events).toEqual([]);
@@ -46,17 +46,17 @@ describe('refusals', () => {
   test('hides a case from a surveyor who was never assigned to it', async () => {
     const {secondSurveyor, caseId} = await createAssignedCase(server);
 
-    expect((await secondSurveyor.push(caseId, [buildEventItem()])).status).toBe(404);
+    expect((await secondSurveyor.pushItems(caseId, [buildEventItem()])).status).toBe(404);
   });
 
   test('rejects a survey id that belongs to another case', async () => {
     const {surveyor, secondSurveyor, caseId} = await createAssignedCase(server);
     const draft = buildDraftSurvey(caseId);
-    await surveyor.push(caseId, [buildDraftItem(draft)]);
+    await surveyor.pushItems(caseId, [buildDraftItem(draft)]);
     const otherCase = await secondSurveyor.createCase();
     const item = buildDraftItem({...draft, caseId: otherCase.id});
 
-    expect(await secondSurveyor.push(otherCase.id, [item])).toMatchObject({
+    expect(await secondSurveyor.pushItems(otherCase.id, [item])).toMatchObject({
       status: 422,
       body: {itemId: item.id},
     });
@@ -65,7 +65,7 @@ describe('refusals', () => {
   test('rejects a case item for a case other than caseId', async () => {
     const {surveyor, caseId} = await createAssignedCase(server);
 
-    const response = await surveyor.push(caseId, [buildNewCaseItem(buildCaseRecord())]);
+    const response = await surveyor.pushItems(caseId, [buildNewCaseItem(buildCaseRecord())]);
 
     expect(response).toMatchObject({status: 422, body: {errors: [{field: 'caseId'}]}});
   });
@@ -73,7 +73,7 @@ describe('refusals', () => {
   test('names the limit of a push over 5 MB', async () => {
     const {surveyor, caseId} = await createAssignedCase(server);
 
-    const response = await surveyor.push(caseId, [{padding: 'x'.repeat(5 * 1024 * 1024)}]);
+    const response = await surveyor.pushItems(caseId, [{padding: 'x'.repeat(5 * 1024 * 1024)}]);
 
     expect(response).toMatchObject({
       status: 413,
@@ -87,7 +87,7 @@ describe('cases', () => {
     const {surveyor, secondSurveyor} = await createTestOrganisation(server);
     const record = buildCaseRecord({assigneeId: secondSurveyor.id});
 
-    const {body} = await surveyor.push(record.id, [buildNewCaseItem(record)]);
+    const {body} = await surveyor.pushItems(record.id, [buildNewCaseItem(record)]);
 
     expect(body.case?.assigneeId).toBe(surveyor.id);
   });
@@ -101,7 +101,7 @@ describe('cases', () => {
       buildDraftItem(buildDraftSurvey(record.id)),
     ];
 
-    const {body} = await surveyor.push(record.id, items);
+    const {body} = await surveyor.pushItems(record.id, items);
 
     expect(body).toEqual({
       acceptedItemIds: items.map(({id}) => id),
@@ -112,7 +112,7 @@ describe('cases', () => {
   test('drops a surveyor’s change of assignee and keeps the rest of the edit', async () => {
     const {surveyor, caseId, caseCopy} = await createAssignedCase(server);
 
-    const {body} = await surveyor.push(caseId, [
+    const {body} = await surveyor.pushItems(caseId, [
       buildCaseEditItem(caseCopy, {assigneeId: null, tenantName: 'Amina'}),
     ]);
 
@@ -123,7 +123,7 @@ describe('cases', () => {
     const {lead, surveyor, caseId, caseCopy} = await createAssignedCase(server);
     await lead.patch(`/cases/${caseId}`, {tenantPhone: '07700 900412'});
 
-    const {body} = await surveyor.push(caseId, [
+    const {body} = await surveyor.pushItems(caseId, [
       buildCaseEditItem(caseCopy, {tenantName: 'Amina'}),
     ]);
 
@@ -134,7 +134,7 @@ describe('cases', () => {
     const {lead, surveyor, caseId, caseCopy} = await createAssignedCase(server);
     await lead.patch(`/cases/${caseId}`, {tenantName: 'Amena'});
 
-    const {body} = await surveyor.push(caseId, [
+    const {body} = await surveyor.pushItems(caseId, [
       buildCaseEditItem(caseCopy, {tenantName: 'Amina'}),
     ]);
 
@@ -147,10 +147,10 @@ describe('cases', () => {
   test('does not revert a later edit when an accepted item is replayed', async () => {
     const {lead, surveyor, caseId, caseCopy} = await createAssignedCase(server);
     const item = buildCaseEditItem(caseCopy, {tenantName: 'Amena'});
-    await surveyor.push(caseId, [item]);
+    await surveyor.pushItems(caseId, [item]);
     const {body: editedCase} = await lead.patch(`/cases/${caseId}`, {tenantName: 'Amina'});
 
-    expect((await surveyor.push(caseId, [item])).body).toEqual({
+    expect((await surveyor.pushItems(caseId, [item])).body).toEqual({
       acceptedItemIds: [item.id],
       case: editedCase,
     });
@@ -160,7 +160,7 @@ describe('cases', () => {
     const {surveyor, caseId, caseCopy} = await createAssignedCase(server);
     const text = 'a\u0000b\ud83d';
 
-    const {body} = await surveyor.push(caseId, [
+    const {body} = await surveyor.pushItems(caseId, [
       buildCaseEditItem(caseCopy, {address: text}),
       buildDraftItem(renameRooms(buildDraftSurvey(caseId), text)),
     ]);
@@ -181,7 +181,7 @@ describe('events', () => {
     const {surveyor, caseId} = await createAssignedCase(server);
     const item = buildEventItem({type: 'safetyWorkCompleted', note: ''}, occurredAt);
 
-    const {body} = await surveyor.push(caseId, [item], {clockOffsetMs: THREE_DAYS_MS});
+    const {body} = await surveyor.pushItems(caseId, [item], {clockOffsetMs: THREE_DAYS_MS});
 
     expect(body.case?.events).toMatchObject([
       {occurredAt, timingProblem, clockOffsetMs: THREE_DAYS_MS},
@@ -190,21 +190,23 @@ describe('events', () => {
 
   test('orders toggles by arrival, not by a fast device clock', async () => {
     const {lead, surveyor, caseId} = await createAssignedCase(server);
-    await lead.push(caseId, [buildEventItem()]);
-    await surveyor.push(caseId, [
+    await lead.pushItems(caseId, [buildEventItem()]);
+    await surveyor.pushItems(caseId, [
       buildEventItem({type: 'emergencyCleared', reason: 'Safe'}, '2027-01-15T10:00:00.000Z'),
     ]);
 
-    const {body} = await lead.push(caseId, [buildEventItem()]);
+    const {body} = await lead.pushItems(caseId, [buildEventItem()]);
 
     expect(body.case?.emergency).toBe(true);
   });
 
   test('audits a device clock that is 3 days off, once for repeated pushes', async () => {
     const {surveyor, caseId} = await createAssignedCase(server);
-    await surveyor.push(caseId, [buildEventItem()], {clockOffsetMs: -THREE_DAYS_MS});
+    await surveyor.pushItems(caseId, [buildEventItem()], {clockOffsetMs: -THREE_DAYS_MS});
 
-    const {body} = await surveyor.push(caseId, [buildEventItem()], {clockOffsetMs: -THREE_DAYS_MS});
+    const {body} = await surveyor.pushItems(caseId, [buildEventItem()], {
+      clockOffsetMs: -THREE_DAYS_MS,
+    });
 
     expect(body.case?.auditEvents).toMatchObject([
       {action: 'caseCreated'},
@@ -215,9 +217,9 @@ describe('events', () => {
   test('stores an event once when it arrives under two item ids', async () => {
     const {surveyor, caseId} = await createAssignedCase(server);
     const item = buildEventItem();
-    await surveyor.push(caseId, [item]);
+    await surveyor.pushItems(caseId, [item]);
 
-    const {body} = await surveyor.push(caseId, [{...item, id: randomUUID()}]);
+    const {body} = await surveyor.pushItems(caseId, [{...item, id: randomUUID()}]);
 
     expect(body.case?.events).toHaveLength(1);
   });

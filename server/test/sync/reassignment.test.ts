@@ -16,9 +16,9 @@ const server = await startTestServer();
 /** Both surveyors pull, and then a case with one event moves from the first to the second. */
 async function reassignCase() {
   const {lead, surveyor, secondSurveyor, caseId, caseCopy} = await createAssignedCase(server);
-  await surveyor.push(caseId, [buildEventItem()]);
-  const formerAssignee = {...surveyor, cursor: (await surveyor.pull()).cursor};
-  const newAssignee = {...secondSurveyor, cursor: (await secondSurveyor.pull()).cursor};
+  await surveyor.pushItems(caseId, [buildEventItem()]);
+  const formerAssignee = {...surveyor, cursor: (await surveyor.pullCases()).cursor};
+  const newAssignee = {...secondSurveyor, cursor: (await secondSurveyor.pullCases()).cursor};
   await lead.patch(`/cases/${caseId}`, {assigneeId: newAssignee.id});
   return {formerAssignee, newAssignee, caseId, caseCopy};
 }
@@ -27,7 +27,7 @@ test('rejects a case edit from the former assignee', async () => {
   const {formerAssignee, caseId, caseCopy} = await reassignCase();
   const item = buildCaseEditItem(caseCopy, {tenantName: 'Amina'});
 
-  expect(await formerAssignee.push(caseId, [item])).toMatchObject({
+  expect(await formerAssignee.pushItems(caseId, [item])).toMatchObject({
     status: 403,
     body: {code: 'case_reassigned', itemId: item.id},
   });
@@ -36,15 +36,15 @@ test('rejects a case edit from the former assignee', async () => {
 test('does not let the former assignee delete the new assignee’s draft', async () => {
   const {formerAssignee, newAssignee, caseId} = await reassignCase();
   const draft = buildDraftSurvey(caseId);
-  await newAssignee.push(caseId, [buildDraftItem(draft)]);
+  await newAssignee.pushItems(caseId, [buildDraftItem(draft)]);
 
-  expect((await formerAssignee.push(caseId, [buildDeleteItem(draft)])).status).toBe(403);
+  expect((await formerAssignee.pushItems(caseId, [buildDeleteItem(draft)])).status).toBe(403);
 });
 
 test('gives the new assignee the history of the case', async () => {
   const {newAssignee, caseId} = await reassignCase();
 
-  const {cases} = await newAssignee.pull(newAssignee.cursor);
+  const {cases} = await newAssignee.pullCases(newAssignee.cursor);
 
   expect(cases).toMatchObject([{id: caseId, events: [{type: 'emergencyRaised'}]}]);
 });
@@ -52,7 +52,7 @@ test('gives the new assignee the history of the case', async () => {
 test('tells the former assignee to remove the case', async () => {
   const {formerAssignee, caseId} = await reassignCase();
 
-  expect(await formerAssignee.pull(formerAssignee.cursor)).toMatchObject({
+  expect(await formerAssignee.pullCases(formerAssignee.cursor)).toMatchObject({
     cases: [],
     removedCaseIds: [caseId],
   });
@@ -74,7 +74,7 @@ test('returns no copy of the case to the former assignee', async () => {
   const {formerAssignee, caseId} = await reassignCase();
   const item = buildEventItem();
 
-  expect((await formerAssignee.push(caseId, [item])).body).toEqual({
+  expect((await formerAssignee.pushItems(caseId, [item])).body).toEqual({
     acceptedItemIds: [item.id],
     case: null,
   });
@@ -83,7 +83,7 @@ test('returns no copy of the case to the former assignee', async () => {
 test('audits that work came from a former assignee', async () => {
   const {formerAssignee, newAssignee, caseId} = await reassignCase();
 
-  await formerAssignee.push(caseId, [buildEventItem()]);
+  await formerAssignee.pushItems(caseId, [buildEventItem()]);
 
   const {auditEvents} = await newAssignee.getCase(caseId);
   expect(auditEvents.at(-1)?.detail).toBe(

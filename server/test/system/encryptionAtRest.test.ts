@@ -40,7 +40,7 @@ async function storeSecrets(): Promise<Record<string, Buffer>> {
   );
   requireSuccess(await surveyor.patch(`/cases/${caseId}`, {tenantName: SECRETS.tenantName}));
   requireSuccess(
-    await surveyor.push(caseId, [
+    await surveyor.pushItems(caseId, [
       buildDraftItem(
         buildFinalisedSurvey(caseId, {rooms: [buildRoom('Bathroom', SECRETS.draftNote)]}),
       ),

@@ -19,7 +19,7 @@ describe.each([
       orgCode: accounts.orgCode,
     };
     const {body} = await createClient(server).post<AuthResult>('/auth/login', credentials);
-    return (await createClient(server, () => body.accessToken).pull()).cases;
+    return (await createClient(server, () => body.accessToken).pullCases()).cases;
   }
 
   test('gives the first surveyor milestones in every state', async () => {

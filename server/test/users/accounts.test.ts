@@ -45,10 +45,10 @@ describe('PATCH /users/{id}', () => {
 
   test('applies a new role to an existing session', async () => {
     const {admin, surveyor} = await createTestOrganisation(server);
-    await surveyor.pull();
+    await surveyor.pullCases();
 
     await admin.patch(`/users/${surveyor.id}`, {role: 'lead'});
 
-    expect((await surveyor.pull()).user.role).toBe('lead');
+    expect((await surveyor.pullCases()).user.role).toBe('lead');
   });
 });

@@ -34,7 +34,7 @@ describe('the device list', () => {
   test('shows the last sync and the queued counts', async () => {
     const {tablet, listDevices} = await createSurveyorWithTablet();
 
-    await tablet.pull('', QUEUED_COUNTS);
+    await tablet.pullCases('', QUEUED_COUNTS);
 
     expect(await listDevices()).toMatchObject([
       {name: 'Tablet', client: 'app', lastSyncAt: NOW, queuedRecordCount: 1, queuedPhotoCount: 2},
@@ -43,18 +43,18 @@ describe('the device list', () => {
 
   test('keeps a signed-out device only if it has queued work', async () => {
     const {admin, userPath, tablet, logIn, listDevices} = await createSurveyorWithTablet();
-    await tablet.pull('', QUEUED_COUNTS);
+    await tablet.pullCases('', QUEUED_COUNTS);
     await logIn('Phone');
 
-    await admin.send('delete', `${userPath}/sessions`);
+    await admin.sendRequest('delete', `${userPath}/sessions`);
 
     expect(await listDevices()).toMatchObject([{name: 'Tablet', isSignedIn: false}]);
   });
 
   test('lists a device once after it signs in again', async () => {
     const {admin, userPath, tablet, logIn, listDevices} = await createSurveyorWithTablet();
-    await tablet.pull('', QUEUED_COUNTS);
-    await admin.send('delete', `${userPath}/sessions`);
+    await tablet.pullCases('', QUEUED_COUNTS);
+    await admin.sendRequest('delete', `${userPath}/sessions`);
 
     await logIn('Tablet');
 
@@ -74,7 +74,7 @@ describe('signing a user out', () => {
   test('revokes the refresh token', async () => {
     const {admin, userPath, tablet} = await createSurveyorWithTablet();
 
-    await admin.send('delete', `${userPath}/sessions`);
+    await admin.sendRequest('delete', `${userPath}/sessions`);
 
     const response = await anonymousClient.post('/auth/refresh', {
       refreshToken: tablet.refreshToken,
@@ -87,7 +87,9 @@ describe('signing a user out', () => {
     const [tabletDevice] = await listDevices();
     const phone = await logIn('Phone');
 
-    await admin.send('delete', `${userPath}/sessions`, {query: {deviceId: tabletDevice!.id}});
+    await admin.sendRequest('delete', `${userPath}/sessions`, {
+      query: {deviceId: tabletDevice!.id},
+    });
 
     expect((await tablet.get('/cases')).status).toBe(401);
     expect((await phone.get('/cases')).status).toBe(200);
@@ -100,7 +102,7 @@ describe('a password reset', () => {
   test('replaces the password', async () => {
     const {admin, userPath, logIn} = await createSurveyorWithTablet();
 
-    await admin.send('put', `${userPath}/password`, {body});
+    await admin.sendRequest('put', `${userPath}/password`, {body});
 
     expect((await logIn('Tablet')).status).toBe(401);
     expect((await logIn('Tablet', 'a-new-password')).status).toBe(200);
@@ -109,7 +111,7 @@ describe('a password reset', () => {
   test('signs the user out', async () => {
     const {admin, userPath, tablet} = await createSurveyorWithTablet();
 
-    await admin.send('put', `${userPath}/password`, {body});
+    await admin.sendRequest('put', `${userPath}/password`, {body});
 
     expect((await tablet.get('/cases')).status).toBe(401);
   });

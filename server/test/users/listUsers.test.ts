@@ -19,7 +19,7 @@ test.each<{query: Record<string, string>; expectedUsernames: string[]}>([
 ])('lists $expectedUsernames for $query', async ({query, expectedUsernames}) => {
   const {admin, lead, surveyor} = await createTestOrganisation(server);
   await admin.patch(`/users/${lead.id}`, {disabled: true});
-  await surveyor.pull('', {queuedPhotoCount: '2'});
+  await surveyor.pullCases('', {queuedPhotoCount: '2'});
 
   const {body} = await admin.get<UserPage>('/users', query);
 

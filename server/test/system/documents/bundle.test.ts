@@ -156,7 +156,7 @@ test('lists an event photo that belongs to another case as missing', async () =>
   const {lead, surveyor, caseId} = fixture;
   const photo = buildPhoto();
   await lead.uploadPhoto((await lead.createCase()).id, photo);
-  await surveyor.push(caseId, [
+  await surveyor.pushItems(caseId, [
     buildEventItem({type: 'accessAttempted', method: 'visit', result: 'cardLeft', note: '', photo}),
   ]);
 
